@@ -1,0 +1,17 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+exports.findChromium = () => {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(existsSync);
+  if (!executablePath)
+    throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
+  return executablePath;
+};
