@@ -1,0 +1,19 @@
+import { countDaysBetween, type LocalDate } from '../../shared/dates/localDate';
+import type { Cycle } from '../records/cycle';
+
+/** The start date is DAY 1. */
+export const getCycleDay = (
+  cycle: Pick<Cycle, 'startDate'>,
+  date: LocalDate,
+): number => countDaysBetween(cycle.startDate, date) + 1;
+
+export const isDateInCycle = (
+  cycle: Pick<Cycle, 'startDate' | 'endDate'>,
+  date: LocalDate,
+): boolean =>
+  cycle.startDate <= date && (cycle.endDate === null || date <= cycle.endDate);
+
+export const findCycleByDate = (
+  cycles: readonly Cycle[],
+  date: LocalDate,
+): Cycle | null => cycles.find(cycle => isDateInCycle(cycle, date)) ?? null;

@@ -1,0 +1,132 @@
+import {
+  countDaysBetween,
+  getWeekdayIndex,
+  listDates,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+  type DateRange,
+  type LocalDate,
+  type LocalTime,
+} from '../../shared/dates/localDate';
+import type { Medication, Regimen } from '../records/medication';
+
+export type DoseKey = { medicationId: string; date: LocalDate; slotId: string };
+
+export type ScheduledDose = DoseKey & {
+  id: string;
+  time: LocalTime;
+  scheduledAt: string;
+  dose: number;
+  unit: string;
+};
+
+export const createDoseId = ({ medicationId, date, slotId }: DoseKey): string =>
+  `${medicationId}/${date}/${slotId}`;
+
+export const getRegimenOnDate = (
+  medication: Medication,
+  date: LocalDate,
+): Regimen =>
+  medication.pastRegimens.find(regimen => date <= regimen.untilDate) ??
+  medication;
+
+const isDoseDate = (
+  medication: Medication,
+  regimen: Regimen,
+  date: LocalDate,
+): boolean => {
+  switch (regimen.frequency) {
+    case 'daily':
+      return true;
+    case 'interval':
+      return (
+        countDaysBetween(medication.startDate, date) % regimen.intervalDays ===
+        0
+      );
+    case 'weekdays':
+      return regimen.weekdays.includes(getWeekdayIndex(date));
+    case 'once':
+      return date === medication.startDate;
+  }
+};
+
+const isSuspended = (
+  medication: Medication,
+  { date, time }: ScheduledDose,
+): boolean => {
+  const dateTime = `${date}T${time}`;
+  return (
+    (medication.stoppedAt !== null && dateTime > medication.stoppedAt) ||
+    medication.pauses.some(
+      pause => dateTime > pause.stoppedAt && dateTime < pause.resumedAt,
+    )
+  );
+};
+
+const listRecurringDoses = (
+  medication: Medication,
+  date: LocalDate,
+): ScheduledDose[] => {
+  const regimen = getRegimenOnDate(medication, date);
+  if (!isDoseDate(medication, regimen, date)) return [];
+  const earliestTime =
+    date === medication.startDate ? medication.startTime : null;
+  return regimen.times
+    .map((time, index) => {
+      const key = {
+        medicationId: medication.id,
+        date,
+        slotId: regimen.slotIds[index]!,
+      };
+      return {
+        ...key,
+        id: createDoseId(key),
+        time,
+        scheduledAt: toInstant(date, time).toISOString(),
+        dose: regimen.dose,
+        unit: regimen.unit,
+      };
+    })
+    .filter(({ time }) => earliestTime === null || time >= earliestTime);
+};
+
+/** The id uses startDate, so it is stable when a time zone change moves the local date. */
+const getOneOffDose = (
+  medication: Medication,
+  onceAt: string,
+): ScheduledDose => {
+  const key = {
+    medicationId: medication.id,
+    date: medication.startDate,
+    slotId: medication.slotIds[0]!,
+  };
+  const instant = new Date(onceAt);
+  return {
+    ...key,
+    id: createDoseId(key),
+    date: toLocalDate(instant),
+    time: toLocalTime(instant),
+    scheduledAt: onceAt,
+    dose: medication.dose,
+    unit: medication.unit,
+  };
+};
+
+/** The doses due within `range`, by the regimen in effect on each day. */
+export const listScheduledDoses = (
+  medication: Medication,
+  range: DateRange,
+): ScheduledDose[] => {
+  const { startDate, endDate, onceAt } = medication;
+  const doses =
+    onceAt === null
+      ? listDates({
+          from: startDate > range.from ? startDate : range.from,
+          to: endDate !== null && endDate < range.to ? endDate : range.to,
+        }).flatMap(date => listRecurringDoses(medication, date))
+      : [getOneOffDose(medication, onceAt)].filter(
+          ({ date }) => range.from <= date && date <= range.to,
+        );
+  return doses.filter(dose => !isSuspended(medication, dose));
+};
