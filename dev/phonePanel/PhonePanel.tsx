@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { PhoneSwitch } from './PhoneSwitch';
+import { SharedMessages } from './SharedMessages';
+
+export const PhonePanel = (): ReactNode => (
+  <>
+    <h2>Phone</h2>
+    <PhoneSwitch name="allowNotifications" label="Allow notifications" />
+    <PhoneSwitch name="messengerInstalled" label="Messenger installed" />
+    <PhoneSwitch name="failWrites" label="Fail writes" />
+    <PhoneSwitch name="largeText" label="Large text" />
+    <nav aria-label="Logs">
+      <a href="./">Stored log</a>
+      <a href="?demo=typical">Typical sample</a>
+      <a href="?demo=large">Large sample</a>
+    </nav>
+    <SharedMessages />
+  </>
+);

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import {
+  DEFAULT_PREFERENCES,
+  DEFAULT_SECURE_SETTINGS,
+} from '../domain/records/settings';
+import { readSettings } from '../features/settings/readSettings';
+import { StartupErrorScreen } from '../screens/startup/StartupErrorScreen';
+import { OverlayProvider } from '../shared/ui/overlays/OverlayProvider';
+import { ToastHost } from '../widgets/toasts/ToastHost';
+import type { Runtime } from './createRuntime';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { StackNavigator } from './navigation/StackNavigator';
+import { SettingsProvider } from './SettingsProvider';
+
+const DEFAULT_SETTINGS = { ...DEFAULT_PREFERENCES, ...DEFAULT_SECURE_SETTINGS };
+
+type AppContentProps = { runtime: Runtime };
+
+/** Renders the navigators once the database is open and the settings have loaded. */
+export const AppContent = ({ runtime }: AppContentProps): ReactNode => {
+  const {
+    data: settings,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['settings'],
+    queryFn: async () => {
+      await runtime.initialize();
+      return readSettings(runtime.repository, runtime.services.secureStore);
+    },
+    meta: { sources: ['preferences', 'secureStore'] },
+  });
+
+  return (
+    <SettingsProvider settings={settings ?? DEFAULT_SETTINGS}>
+      {!settings && error && (
+        <StartupErrorScreen error={error} onRetry={refetch} />
+      )}
+      {settings && (
+        <NavigationRoot>
+          <OverlayProvider>
+            <StackNavigator />
+          </OverlayProvider>
+          <ToastHost />
+        </NavigationRoot>
+      )}
+    </SettingsProvider>
+  );
+};

@@ -1,0 +1,3 @@
+import type { Action } from '../data/action';
+
+export const replanReminders: Action = async () => undefined;

@@ -1,0 +1,60 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useCallback, useReducer, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, type DialogOptions } from './Dialog';
+import { AdjustOverlayCountContext } from './overlayContexts';
+import { ShowDialogContext } from './useDialog';
+
+type DialogRequest = {
+  options: DialogOptions<string>;
+  resolve: (choice: string | null) => void;
+};
+
+type OverlayProviderProps = { children: ReactNode };
+
+/** Hosts sheets above `children` and dialogs above sheets, hiding covered layers from screen readers. */
+export const OverlayProvider = ({
+  children,
+}: OverlayProviderProps): ReactNode => {
+  const [overlayCount, adjustOverlayCount] = useReducer(
+    (count: number, delta: number) => count + delta,
+    0,
+  );
+  const [request, setRequest] = useState<DialogRequest | null>(null);
+
+  const showDialog = useCallback(
+    (options: DialogOptions<string>) =>
+      new Promise<string | null>(resolve => setRequest({ options, resolve })),
+    [],
+  );
+
+  const handleChoice = (choice: string | null): void => {
+    setRequest(null);
+    request?.resolve(choice);
+  };
+
+  return (
+    <AdjustOverlayCountContext value={adjustOverlayCount}>
+      <ShowDialogContext value={showDialog}>
+        <View
+          aria-hidden={request !== null}
+          collapsable={false}
+          style={styles.layer}
+        >
+          <BottomSheetModalProvider>
+            <View
+              aria-hidden={overlayCount > 0}
+              collapsable={false}
+              style={styles.layer}
+            >
+              {children}
+            </View>
+          </BottomSheetModalProvider>
+        </View>
+        {request && <Dialog {...request.options} onChoose={handleChoice} />}
+      </ShowDialogContext>
+    </AdjustOverlayCountContext>
+  );
+};
+
+const styles = StyleSheet.create({ layer: { flex: 1 } });

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useDialog } from './useDialog';
+
+/** Returns a function that asks whether to discard unsaved input. */
+export const useDiscardConfirmation = (): (() => Promise<boolean>) => {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useDialog();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      destructive: true,
+    });
+};

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { CARD_GAP } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { useBottomInset } from './useBottomInset';
+
+/** Keeps the focused field's error line visible above the footer. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+type FormContentProps = {
+  onSubmit: () => void;
+  submitDisabled?: boolean;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  /** Shown above the button, where it cannot scroll out of view. */
+  submitError?: string;
+  children: ReactNode;
+};
+
+/** A scrolling column of cards whose focused field and submit button stay above the keyboard. */
+export const FormContent = ({
+  onSubmit,
+  submitDisabled,
+  submitLabel,
+  submitError,
+  children,
+}: FormContentProps): ReactNode => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(72);
+  return (
+    <View style={[styles.container, { paddingBottom: bottomInset }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.cards}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <View
+          style={styles.footer}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {submitError !== undefined && (
+            <Notice variant="error" message={submitError} />
+          )}
+          <Button
+            variant="primary"
+            label={submitLabel ?? t('common.save')}
+            disabled={submitDisabled}
+            onPress={onSubmit}
+          />
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+};
+
+const useStyles = createStyleHook(colors => ({
+  container: { flex: 1 },
+  cards: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  footer: { padding: 12, gap: 8, backgroundColor: colors.canvas },
+}));

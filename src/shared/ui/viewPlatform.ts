@@ -1,0 +1,45 @@
+import {
+  createContext,
+  useContext,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, type TextInputProps } from 'react-native';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+
+export type DateTimeInputProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** A LocalDate or LocalTime, according to `mode`. */
+  value: string | null;
+  /** Where the picker opens when `value` is null; defaults to the current date or time. */
+  initialValue?: string;
+  /** `value` as it is displayed, for screen readers. */
+  valueText: string;
+  onChange: (value: string) => void;
+  /** The content that opens the picker when pressed. */
+  children: ReactNode;
+};
+
+/** The parts of the view that each entry point supplies. */
+export type ViewPlatform = {
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  SheetTextInput: ComponentType<TextInputProps>;
+  /** A text scale that the renderer does not apply itself. Phones apply their own, so it is 1 there. */
+  useTextScale: () => number;
+};
+
+export const ViewPlatformContext = createContext<ViewPlatform | null>(null);
+export const TextScaleContext = createContext(1);
+
+export const useViewPlatform = (): ViewPlatform =>
+  useRequiredContext(ViewPlatformContext, 'ViewPlatformContext');
+
+const MIN_WIDTH_FOR_COLUMNS = 280;
+
+/** True when text is so large for the screen width that side-by-side content should stack. */
+export const useStackedLayout = (): boolean => {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = useContext(TextScaleContext);
+  return width / (fontScale * textScale) < MIN_WIDTH_FOR_COLUMNS;
+};
