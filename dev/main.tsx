@@ -8,6 +8,7 @@ import { createSharePlatformStandIn } from '../test/standIns/sharePlatform';
 import { openStorage } from './openStorage';
 import { PhonePanel } from './phonePanel/PhonePanel';
 import { getPhoneState, updatePhoneState } from './phoneState';
+import { previewAuthenticator } from './standIns/authenticator';
 import { previewFiles } from './standIns/files';
 import { previewLifecycle } from './standIns/lifecycle';
 import { previewViewPlatform } from './standIns/viewPlatform';
@@ -27,7 +28,7 @@ const services: Services = {
     }),
   ),
   files: previewFiles,
-  authenticator: { authenticate: async () => 'authenticated' },
+  authenticator: previewAuthenticator,
   loadCryptography: loadWebCryptography,
   clock: {
     getNow: () => new Date(),

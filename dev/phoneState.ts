@@ -5,6 +5,7 @@ type PhoneState = {
   allowNotifications: boolean;
   messengerInstalled: boolean;
   failWrites: boolean;
+  cancelSaveDialog: boolean;
   largeText: boolean;
   sharedMessages: SharedMessage[];
 };
@@ -17,6 +18,7 @@ let phoneState: PhoneState = {
   allowNotifications: true,
   messengerInstalled: true,
   failWrites: false,
+  cancelSaveDialog: false,
   largeText: false,
   sharedMessages: [],
 };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { LockControls } from './LockControls';
 import { PhoneSwitch } from './PhoneSwitch';
 import { SharedMessages } from './SharedMessages';
 
@@ -9,11 +10,13 @@ export const PhonePanel = (): ReactNode => (
     <PhoneSwitch name="messengerInstalled" label="Messenger installed" />
     <PhoneSwitch name="failWrites" label="Fail writes" />
     <PhoneSwitch name="largeText" label="Large text" />
+    <PhoneSwitch name="cancelSaveDialog" label="Dismiss the file dialog" />
     <nav aria-label="Logs">
       <a href="./">Stored log</a>
       <a href="?demo=typical">Typical sample</a>
       <a href="?demo=large">Large sample</a>
     </nav>
     <SharedMessages />
+    <LockControls />
   </>
 );

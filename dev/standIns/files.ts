@@ -13,6 +13,7 @@ const chooseFile = (): Promise<File | undefined> =>
 
 export const previewFiles: FileService = {
   saveFile: async ({ fileName, mimeType, bytes }) => {
+    if (getPhoneState().cancelSaveDialog) return 'cancelled';
     if (getPhoneState().failWrites)
       throw new Error(`Injected failure writing ${fileName}`);
     const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));

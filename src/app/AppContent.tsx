@@ -7,6 +7,8 @@ import {
 import { readSettings } from '../features/settings/readSettings';
 import { StartupErrorScreen } from '../screens/startup/StartupErrorScreen';
 import { OverlayProvider } from '../shared/ui/overlays/OverlayProvider';
+import { ReminderHost } from '../widgets/reminders/ReminderHost';
+import { VisitShareHost } from '../widgets/sharing/VisitShareHost';
 import { ToastHost } from '../widgets/toasts/ToastHost';
 import type { Runtime } from './createRuntime';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -41,6 +43,8 @@ export const AppContent = ({ runtime }: AppContentProps): ReactNode => {
         <NavigationRoot>
           <OverlayProvider>
             <StackNavigator />
+            <ReminderHost />
+            <VisitShareHost />
           </OverlayProvider>
           <ToastHost />
         </NavigationRoot>

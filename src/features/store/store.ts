@@ -1,8 +1,18 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+import { costPeriodSlice } from '../costs/costPeriodSlice';
+import { appLockSlice } from '../lock/appLockSlice';
+import { reminderSlice } from '../reminders/reminderSlice';
+import { sharedVisitSlice } from '../sharing/sharedVisitSlice';
 import { toastSlice } from '../toasts/toastSlice';
 
-const rootReducer = combineSlices(toastSlice);
+const rootReducer = combineSlices(
+  appLockSlice,
+  costPeriodSlice,
+  reminderSlice,
+  sharedVisitSlice,
+  toastSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -96,6 +96,8 @@ const PresentedSheet = ({
       handleComponent={SheetHandle}
       // Content panning would intercept drags on the iOS picker wheels.
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!onCloseRequest}
       keyboardBlurBehavior="restore"
       stackBehavior="push"

@@ -1,0 +1,5 @@
+import type { Authenticator } from '../../src/services/security/security';
+
+export const previewAuthenticator: Authenticator = {
+  authenticate: async () => 'authenticated',
+};

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const costPeriodSlice = createSlice({
+  name: 'costPeriod',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sharedVisitSlice = createSlice({
+  name: 'sharedVisit',
+  initialState: {},
+  reducers: {},
+});
