@@ -6,7 +6,7 @@ import { useSettings } from '../../features/settings/useSettings';
 import { ExpenseFormScreen } from '../../screens/costs/ExpenseFormScreen';
 import { CycleDetailScreen } from '../../screens/cycles/CycleDetailScreen';
 import { CycleFormScreen } from '../../screens/cycles/CycleFormScreen';
-import { SearchScreen } from '../../screens/cycles/SearchScreen';
+import { RecordSearchScreen } from '../../screens/cycles/RecordSearchScreen';
 import { TreatmentHistoryScreen } from '../../screens/cycles/TreatmentHistoryScreen';
 import { VisitFormScreen } from '../../screens/cycles/VisitFormScreen';
 import { ConditionFormScreen } from '../../screens/home/ConditionFormScreen';
@@ -54,7 +54,7 @@ export const StackNavigator = (): ReactNode => {
             name="TreatmentHistory"
             getComponent={() => TreatmentHistoryScreen}
           />
-          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="Search" getComponent={() => RecordSearchScreen} />
           <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
           <Stack.Screen
             name="MedicationForm"

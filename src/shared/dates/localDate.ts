@@ -54,7 +54,10 @@ export const getWeekdayIndex = (date: LocalDate): number =>
   new Date(date).getUTCDay();
 
 /** The calendar month that is `monthOffset` months after the one containing `date`. */
-export const getMonthRange = (date: LocalDate, monthOffset = 0): DateRange => {
+export const getCalendarMonthRange = (
+  date: LocalDate,
+  monthOffset = 0,
+): DateRange => {
   const year = Number(date.slice(0, 4));
   const monthIndex = Number(date.slice(5, 7)) - 1 + monthOffset;
   return {

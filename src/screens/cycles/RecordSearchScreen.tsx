@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../shared/ui/screen/Screen';
 
-export const SearchScreen = (): ReactNode => (
+export const RecordSearchScreen = (): ReactNode => (
   <Screen title="Search">{null}</Screen>
 );
