@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { createApp } from '../src/app/createApp';
+import { createNotifeeAdapter } from '../src/services/reminders/notifeeAdapter';
 import type { Services } from '../src/services/services';
 import { createShareService } from '../src/services/sharing/shareService';
 import { loadWebCryptography } from '../test/standIns/cryptography';
@@ -9,8 +10,10 @@ import { openStorage } from './openStorage';
 import { PhonePanel } from './phonePanel/PhonePanel';
 import { getPhoneState, updatePhoneState } from './phoneState';
 import { previewAuthenticator } from './standIns/authenticator';
+import { previewClock } from './standIns/clock';
 import { previewFiles } from './standIns/files';
 import { previewLifecycle } from './standIns/lifecycle';
+import { previewNotifications } from './standIns/notifications';
 import { previewViewPlatform } from './standIns/viewPlatform';
 
 // Detaches inactive tabs, which is the default on phones only.
@@ -18,6 +21,7 @@ enableScreens();
 
 const services: Services = {
   ...(await openStorage()),
+  reminders: createNotifeeAdapter(previewNotifications.platform),
   sharing: createShareService(
     createSharePlatformStandIn({
       isMessengerInstalled: () => getPhoneState().messengerInstalled,
@@ -30,10 +34,7 @@ const services: Services = {
   files: previewFiles,
   authenticator: previewAuthenticator,
   loadCryptography: loadWebCryptography,
-  clock: {
-    getNow: () => new Date(),
-    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  },
+  clock: previewClock,
   lifecycle: previewLifecycle,
   createId: () => crypto.randomUUID(),
   getLanguageTags: () => navigator.languages,

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import type { DeliveredEntry, ScheduledEntry } from '../test/standIns/notifee';
 import type { SharedMessage } from '../test/standIns/sharePlatform';
 
 type PhoneState = {
@@ -8,11 +9,19 @@ type PhoneState = {
   cancelSaveDialog: boolean;
   largeText: boolean;
   sharedMessages: SharedMessage[];
+  scheduledReminders: ScheduledEntry[];
+  deliveredReminders: DeliveredEntry[];
+  settingsOpenCount: number;
+  /** How far Fire has moved the preview's clock ahead of the browser's. */
+  clockOffsetMs: number;
 };
 
 export type PhoneSwitchName = {
   [Name in keyof PhoneState]: PhoneState[Name] extends boolean ? Name : never;
 }[keyof PhoneState];
+
+/** Each log has its own phone. */
+const STORAGE_KEY = `koyori.phone${location.search}`;
 
 let phoneState: PhoneState = {
   allowNotifications: true,
@@ -21,11 +30,16 @@ let phoneState: PhoneState = {
   cancelSaveDialog: false,
   largeText: false,
   sharedMessages: [],
+  scheduledReminders: [],
+  deliveredReminders: [],
+  settingsOpenCount: 0,
+  clockOffsetMs: 0,
+  ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
 };
 
 const listeners = new Set<() => void>();
 
-const subscribe = (listener: () => void): (() => void) => {
+export const subscribeToPhoneState = (listener: () => void): (() => void) => {
   listeners.add(listener);
   return () => listeners.delete(listener);
 };
@@ -34,9 +48,15 @@ export const getPhoneState = (): PhoneState => phoneState;
 
 export const updatePhoneState = (values: Partial<PhoneState>): void => {
   phoneState = { ...phoneState, ...values };
+  // A reload is an app restart, which changes neither the permission nor the clock.
+  sessionStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify(phoneState, ['allowNotifications', 'clockOffsetMs']),
+  );
   listeners.forEach(listener => listener());
 };
 
 export const usePhoneState = <Value>(
   select: (state: PhoneState) => Value,
-): Value => useSyncExternalStore(subscribe, () => select(phoneState));
+): Value =>
+  useSyncExternalStore(subscribeToPhoneState, () => select(phoneState));

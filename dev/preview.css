@@ -73,6 +73,19 @@ body {
   min-height: 28px;
   margin: 4px 8px 0 0;
 }
+#phone-panel .notification {
+  display: block;
+  width: 100%;
+  margin: 0;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-align: left;
+  white-space: inherit;
+  cursor: pointer;
+}
 
 /* A native input stretched over the row that displays its value. */
 .date-time-input,

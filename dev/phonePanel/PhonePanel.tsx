@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { DeliveredReminders } from './DeliveredReminders';
 import { LockControls } from './LockControls';
 import { PhoneSwitch } from './PhoneSwitch';
+import { PreviewStatus } from './PreviewStatus';
+import { ScheduledReminders } from './ScheduledReminders';
 import { SharedMessages } from './SharedMessages';
 
 export const PhonePanel = (): ReactNode => (
@@ -16,7 +19,10 @@ export const PhonePanel = (): ReactNode => (
       <a href="?demo=typical">Typical sample</a>
       <a href="?demo=large">Large sample</a>
     </nav>
-    <SharedMessages />
+    <PreviewStatus />
     <LockControls />
+    <DeliveredReminders />
+    <SharedMessages />
+    <ScheduledReminders />
   </>
 );

@@ -1,4 +1,5 @@
 import type { FileService } from './files/fileService';
+import type { ReminderService } from './reminders/reminderService';
 import type { Authenticator, Cryptography } from './security/security';
 import type { ShareService } from './sharing/shareService';
 import type { SecureStore } from './storage/secureStore';
@@ -21,6 +22,7 @@ export type Lifecycle = {
 export type Services = {
   database: SqlDriver;
   secureStore: SecureStore;
+  reminders: ReminderService;
   sharing: ShareService;
   files: FileService;
   authenticator: Authenticator;

@@ -1,23 +1,35 @@
+import { createNotifeeAdapter } from '../../src/services/reminders/notifeeAdapter';
 import { createShareService } from '../../src/services/sharing/shareService';
 import { loadWebCryptography } from '../standIns/cryptography';
 import { createLifecycleStandIn } from '../standIns/lifecycle';
+import { createNotifeeStandIn } from '../standIns/notifee';
 import { createSharePlatformStandIn } from '../standIns/sharePlatform';
 import { createWasmDriver } from '../standIns/sqliteDriver';
 import { openMemoryDatabase } from './sqlite';
 import { getTimeZone } from './timeZone';
 
 /** The mutable state of a phone, which outlives an app process. `now` is a local date-time. */
-export const createTestDevice = async ({ now = '2027-04-20T12:00' } = {}) => ({
-  now: new Date(now),
-  database: await openMemoryDatabase(),
-  /** Called before each SQL write statement. */
-  shouldFailWrite: () => false,
-  secureValue: null,
-  isMessengerInstalled: true,
-  sharedMessages: [],
-  savedFiles: [],
-  idCount: 0,
-});
+export const createTestDevice = async ({
+  now = '2027-04-20T12:00',
+  os = 'ios',
+} = {}) => {
+  const device = {
+    now: new Date(now),
+    database: await openMemoryDatabase(),
+    /** Called before each SQL write statement. */
+    shouldFailWrite: () => false,
+    secureValue: null,
+    isMessengerInstalled: true,
+    sharedMessages: [],
+    savedFiles: [],
+    idCount: 0,
+    notifications: createNotifeeStandIn({
+      os,
+      getNow: () => new Date(device.now),
+    }),
+  };
+  return device;
+};
 
 /** The services of one app process on `device`. */
 export const createTestServices = device => ({
@@ -31,6 +43,7 @@ export const createTestServices = device => ({
       device.secureValue = null;
     },
   },
+  reminders: createNotifeeAdapter(device.notifications.platform),
   sharing: createShareService(
     createSharePlatformStandIn({
       isMessengerInstalled: () => device.isMessengerInstalled,
