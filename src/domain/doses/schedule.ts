@@ -2,6 +2,7 @@ import {
   countDaysBetween,
   getWeekdayIndex,
   listDates,
+  shiftDate,
   toInstant,
   toLocalDate,
   toLocalTime,
@@ -23,6 +24,13 @@ export type ScheduledDose = DoseKey & {
 
 export const createDoseId = ({ medicationId, date, slotId }: DoseKey): string =>
   `${medicationId}/${date}/${slotId}`;
+
+/** The inverse of createDoseId; null when `doseId` is malformed. */
+export const parseDoseId = (doseId: string): DoseKey | null => {
+  const [, medicationId, date, slotId] =
+    /^(.+)\/(\d{4}-\d{2}-\d{2})\/(.+)$/.exec(doseId) ?? [];
+  return medicationId && date && slotId ? { medicationId, date, slotId } : null;
+};
 
 export const getRegimenOnDate = (
   medication: Medication,
@@ -130,3 +138,26 @@ export const listScheduledDoses = (
         );
   return doses.filter(dose => !isSuspended(medication, dose));
 };
+
+/** Null when the medication's schedule does not include `doseId`. */
+export const findScheduledDose = (
+  medication: Medication,
+  doseId: string,
+): ScheduledDose | null => {
+  const date =
+    medication.onceAt === null
+      ? parseDoseId(doseId)?.date
+      : toLocalDate(new Date(medication.onceAt));
+  if (date === undefined) return null;
+  const doses = listScheduledDoses(medication, { from: date, to: date });
+  return doses.find(({ id }) => id === doseId) ?? null;
+};
+
+/** The most that a time zone change can move a one-off from its stored date. */
+const MAX_TIME_ZONE_SHIFT_DAYS = 2;
+
+/** The stored dates of the rows that can affect the doses within `range`. */
+export const widenForTimeZones = ({ from, to }: DateRange): DateRange => ({
+  from: shiftDate(from, -MAX_TIME_ZONE_SHIFT_DAYS),
+  to: shiftDate(to, MAX_TIME_ZONE_SHIFT_DAYS),
+});
