@@ -1,0 +1,12 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Platform } from 'react-native';
+import type { ViewPlatform } from '../shared/ui/viewPlatform';
+import { AndroidDateTimeInput } from './dateTimeInput/AndroidDateTimeInput';
+import { IosDateTimeInput } from './dateTimeInput/IosDateTimeInput';
+
+export const deviceViewPlatform: ViewPlatform = {
+  DateTimeInput:
+    Platform.OS === 'ios' ? IosDateTimeInput : AndroidDateTimeInput,
+  SheetTextInput: BottomSheetTextInput,
+  useTextScale: () => 1,
+};
