@@ -35,7 +35,11 @@ export const createTextSchema = (maxLength: number): z.ZodType<string> =>
 export const createRequiredTextSchema = (
   maxLength: number,
 ): z.ZodType<string> =>
-  createTextSchema(maxLength).refine(text => text.trim() !== '', 'required');
+  createTextSchema(maxLength).refine(
+    // NUL is removed when text is stored, so it counts as blank.
+    text => text.replaceAll('\0', '').trim() !== '',
+    'required',
+  );
 
 export const createNumberSchema = (min: number, max: number): z.ZodNumber => {
   const message = `outOfRange:${min}:${max}`;
