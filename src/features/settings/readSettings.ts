@@ -31,7 +31,7 @@ export const readSettings = async (
 ): Promise<Settings> => {
   const [preferences, secureSettings] = await Promise.all([
     readPreferences(repository),
-    readSecureSettings(secureStore),
+    readSecureSettings(repository, secureStore),
   ]);
   // Encrypted storage can be unreadable, and existing records must not land behind onboarding.
   const onboarded = secureSettings.onboarded || (await hasRecords(repository));

@@ -1,4 +1,9 @@
-import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type Store,
+} from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { costPeriodSlice } from '../costs/costPeriodSlice';
 import { appLockSlice } from '../lock/appLockSlice';
@@ -16,9 +21,16 @@ const rootReducer = combineSlices(
 
 export type RootState = ReturnType<typeof rootReducer>;
 
+/** Drops every reference to records that have been deleted or replaced. The app stays unlocked. */
+export const resetUiState = createAction('resetUiState');
+
 export const createUiStore = (): Store<RootState> =>
   configureStore({
-    reducer: rootReducer,
+    reducer: (state: RootState | undefined, action) =>
+      rootReducer(
+        resetUiState.match(action) ? { appLock: state?.appLock } : state,
+        action,
+      ),
     devTools: false,
     // A toast holds its button's callback. This state is never persisted.
     middleware: getDefaultMiddleware =>

@@ -162,8 +162,8 @@ const VERSION_1 = [
   'CREATE TABLE drafts (id TEXT PRIMARY KEY, value TEXT) STRICT',
   'CREATE TABLE pendingOperations (id TEXT PRIMARY KEY, value TEXT) STRICT',
 
-  // The iOS Keychain outlives an uninstall, so a new database erases the other stores.
-  "INSERT INTO pendingOperations (id) VALUES ('erase')",
+  // The iOS Keychain outlives an uninstall, so a new database clears encrypted storage.
+  "INSERT INTO pendingOperations (id) VALUES ('replaceSecureSettings')",
 ];
 
 /**
