@@ -4,18 +4,25 @@ import {
   DEFAULT_PREFERENCES,
   DEFAULT_SECURE_SETTINGS,
 } from '../domain/records/settings';
+import { useIsAppLocked } from '../features/lock/useAppLock';
 import { readSettings } from '../features/settings/readSettings';
+import { resetUiState } from '../features/store/store';
 import { StartupErrorScreen } from '../screens/startup/StartupErrorScreen';
 import { OverlayProvider } from '../shared/ui/overlays/OverlayProvider';
+import { LockGate } from '../widgets/lock/LockGate';
 import { ReminderHost } from '../widgets/reminders/ReminderHost';
 import { VisitShareHost } from '../widgets/sharing/VisitShareHost';
 import { ToastHost } from '../widgets/toasts/ToastHost';
 import type { Runtime } from './createRuntime';
+import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { StackNavigator } from './navigation/StackNavigator';
 import { SettingsProvider } from './SettingsProvider';
 
 const DEFAULT_SETTINGS = { ...DEFAULT_PREFERENCES, ...DEFAULT_SECURE_SETTINGS };
+
+/** A toast raised while the app is locked starts its timeout after unlocking. */
+const UnlockedToastHost = (): ReactNode => !useIsAppLocked() && <ToastHost />;
 
 type AppContentProps = { runtime: Runtime };
 
@@ -40,14 +47,18 @@ export const AppContent = ({ runtime }: AppContentProps): ReactNode => {
         <StartupErrorScreen error={error} onRetry={refetch} />
       )}
       {settings && (
-        <NavigationRoot>
-          <OverlayProvider>
-            <StackNavigator />
-            <ReminderHost />
-            <VisitShareHost />
-          </OverlayProvider>
-          <ToastHost />
-        </NavigationRoot>
+        <LockGate>
+          <ErrorBoundary onReset={() => runtime.store.dispatch(resetUiState())}>
+            <NavigationRoot>
+              <OverlayProvider>
+                <StackNavigator />
+                <ReminderHost />
+                <VisitShareHost />
+              </OverlayProvider>
+              <UnlockedToastHost />
+            </NavigationRoot>
+          </ErrorBoundary>
+        </LockGate>
       )}
     </SettingsProvider>
   );

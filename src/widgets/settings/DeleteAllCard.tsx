@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
+import { formatLastBackup } from '../../features/backup/backupWording';
+import { useAction } from '../../features/data/useAction';
+import { useFormatter } from '../../features/localisation/useFormatter';
+import { deleteAllData } from '../../features/settings/deleteAllData';
+import { useSettings } from '../../features/settings/useSettings';
+import { resetUiState } from '../../features/store/store';
+import { useShowToast } from '../../features/toasts/useShowToast';
+import { Card } from '../../shared/ui/Card';
+import { ListRow } from '../../shared/ui/ListRow';
+import { useDialog } from '../../shared/ui/overlays/useDialog';
+
+export const DeleteAllCard = (): ReactNode => {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { lastBackupAt } = useSettings();
+  const { requestConfirmation } = useDialog();
+  const dispatch = useDispatch();
+  const showToast = useShowToast();
+  const runDeleteAllData = useAction(deleteAllData);
+
+  const confirmDeletion = async (): Promise<boolean> =>
+    (await requestConfirmation({
+      title: t('settings.deleteAll.firstTitle'),
+      message: `${t('settings.deleteAll.firstMessage')}\n\n${formatLastBackup(formatter, lastBackupAt)}`,
+      confirmLabel: t('settings.deleteAll.firstConfirm'),
+      destructive: true,
+    })) &&
+    requestConfirmation({
+      title: t('settings.deleteAll.secondTitle'),
+      confirmLabel: t('settings.deleteAll.secondConfirm'),
+      destructive: true,
+    });
+
+  const handlePress = async (): Promise<void> => {
+    if (!(await confirmDeletion())) return;
+    if (!(await runDeleteAllData()).succeeded) return;
+    dispatch(resetUiState());
+    showToast({ message: t('settings.deleteAll.done') });
+  };
+
+  return (
+    <Card unpadded>
+      <ListRow
+        icon={Trash}
+        title={t('settings.deleteAll.label')}
+        titleColor="danger"
+        trailing={null}
+        onPress={handlePress}
+      />
+    </Card>
+  );
+};
