@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 type CollapsibleSectionProps = {
   title: string;
+  /** Shown below `title` while collapsed. */
+  summary?: string;
   icon?: LucideIcon;
   initiallyExpanded?: boolean;
   /** Set while the content has a validation error, so that the error cannot be hidden. */
@@ -19,6 +21,7 @@ type CollapsibleSectionProps = {
 
 export const CollapsibleSection = ({
   title,
+  summary,
   icon,
   initiallyExpanded = false,
   forceExpanded = false,
@@ -36,6 +39,7 @@ export const CollapsibleSection = ({
       <Touchable aria-expanded={isExpanded} onPress={toggleSection}>
         <ListRow
           title={title}
+          description={!isExpanded && summary ? summary : undefined}
           icon={icon}
           trailing={<Icon icon={isExpanded ? Minus : Plus} color="accent" />}
         />
