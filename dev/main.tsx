@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { createApp } from '../src/app/createApp';
 import { createNotifeeAdapter } from '../src/services/reminders/notifeeAdapter';
+import { registerNotifeeHandlers } from '../src/services/reminders/notifeeEvents';
 import type { Services } from '../src/services/services';
 import { createShareService } from '../src/services/sharing/shareService';
 import { loadWebCryptography } from '../test/standIns/cryptography';
@@ -40,7 +41,8 @@ const services: Services = {
   getLanguageTags: () => navigator.languages,
 };
 
-const { App } = createApp(services, previewViewPlatform);
+const { App, handleReminderEvent } = createApp(services, previewViewPlatform);
+registerNotifeeHandlers(previewNotifications.platform, handleReminderEvent);
 
 createRoot(document.getElementById('app')!).render(<App />);
 createRoot(document.getElementById('phone-panel')!).render(<PhonePanel />);

@@ -13,6 +13,7 @@ import {
   refreshQueries,
   type DataSource,
 } from '../features/data/queryCache';
+import { setReminderProblem } from '../features/reminders/reminderSlice';
 import { replanReminders } from '../features/reminders/replanReminders';
 import { finishPendingOperations } from '../features/settings/pendingOperations';
 import { createUiStore, type RootState } from '../features/store/store';
@@ -29,6 +30,7 @@ export type Runtime = {
   queryClient: QueryClient;
   store: Store<RootState>;
   minuteTicker: MinuteTicker;
+  enqueueReplan: () => void;
   /** Opens and migrates the database once. After a rejection, the next call tries again. */
   initialize: () => Promise<void>;
 };
@@ -38,11 +40,14 @@ const isDraftOnlyChange = (sources: ReadonlySet<DataSource>): boolean =>
 
 export const createRuntime = (services: Services): Runtime => {
   const queryClient = createQueryClient();
+  const store = createUiStore();
   let initialization: Promise<void> | null = null;
   let isInitialized = false;
 
   const enqueueReplan = (): void => {
-    actionQueue.runAction(replanReminders, undefined);
+    actionQueue
+      .runAction(replanReminders, undefined)
+      .then(problem => store.dispatch(setReminderProblem(problem)));
   };
 
   const actionQueue = createActionQueue({
@@ -71,8 +76,9 @@ export const createRuntime = (services: Services): Runtime => {
     repository: createSqlRepository(services.database),
     actionQueue,
     queryClient,
-    store: createUiStore(),
+    store,
     minuteTicker: createMinuteTicker(services),
+    enqueueReplan,
     initialize: () =>
       (initialization ??= openStorage().catch((error: unknown) => {
         initialization = null;

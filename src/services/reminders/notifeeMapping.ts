@@ -15,11 +15,12 @@ import {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native/dist/types/Trigger';
-import { z } from 'zod/v3';
-import { reminderPayloadSchema } from '../../domain/reminders/reminderPayload';
+import {
+  reminderContentSchema,
+  type ReminderContent,
+} from '../../domain/reminders/reminderContent';
 import {
   DOSE_ACTIONS,
-  type ReminderContent,
   type ReminderEvent,
   type ReminderLabels,
   type ReminderRequest,
@@ -34,14 +35,6 @@ export const IOS_DOSE_CATEGORY_ID = 'dose';
 export const getChannelId = (hasSound: boolean): string =>
   hasSound ? 'reminders' : 'reminders-silent';
 
-const contentSchema = z.object({
-  id: z.string(),
-  title: z.string(),
-  body: z.string(),
-  hasSound: z.boolean(),
-  payload: reminderPayloadSchema,
-});
-
 const escapeHtml = (text: string): string =>
   text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 
@@ -52,7 +45,9 @@ export const buildNotification = (
 ): Notification => {
   const { id, title, body, hasSound, payload } = request;
   // Parsing strips unknown keys, so a hidden medication name is not stored either.
-  const data = { content: JSON.stringify(contentSchema.parse(request)) };
+  const data = {
+    content: JSON.stringify(reminderContentSchema.parse(request)),
+  };
   const isDose = 'dose' in payload;
   const hasActions = isDose && payload.kind !== 'advance';
   // notifee's validators reject several keys when they are present but undefined.
@@ -123,7 +118,7 @@ export const parseNotification = (
 ): ReminderContent | null => {
   const json = notification?.data?.content;
   if (typeof json !== 'string') return null;
-  return contentSchema.safeParse(JSON.parse(json)).data ?? null;
+  return reminderContentSchema.safeParse(JSON.parse(json)).data ?? null;
 };
 
 /** Returns null for an event that must be ignored. */

@@ -1,19 +1,13 @@
-import type { ReminderPayload } from '../../domain/reminders/reminderPayload';
+import type {
+  DisplayedReminder,
+  ReminderContent,
+} from '../../domain/reminders/reminderContent';
 
 export const DOSE_ACTIONS = ['taken', 'snooze'] as const;
 export type DoseAction = (typeof DOSE_ACTIONS)[number];
 
-export type ReminderContent = {
-  id: string;
-  title: string;
-  body: string;
-  hasSound: boolean;
-  payload: ReminderPayload;
-};
-
-/** `fireAt` and `displayedAt` are in epoch milliseconds. */
+/** `fireAt` is in epoch milliseconds. */
 export type ReminderRequest = ReminderContent & { fireAt: number };
-export type DisplayedReminder = ReminderContent & { displayedAt: number };
 
 export type ReminderLabels = {
   actions: Record<DoseAction, string>;

@@ -15,7 +15,7 @@ import { idSchema } from '../records/fields';
  * `daily` is a repeating trigger, and every other kind rings once.
  * `advance` and `followUp` ring before and after a one-off dose.
  */
-export const DOSE_REMINDER_KINDS = [
+const DOSE_REMINDER_KINDS = [
   'daily',
   'due',
   'advance',
@@ -36,28 +36,36 @@ const dosePayloadSchema = z.object({
   }),
 });
 
-/** The data stored in a notification. `dueAt` is in epoch milliseconds. */
-export const reminderPayloadSchema = z.discriminatedUnion('kind', [
+/** `dueAt` is in epoch milliseconds. */
+const reminderPayloadSchema = z.discriminatedUnion('kind', [
   dosePayloadSchema,
   z.object({ kind: z.enum(['appointment', 'expiry']), dueAt: z.number() }),
 ]);
 
-export type ReminderPayload = z.infer<typeof reminderPayloadSchema>;
+/** A notification's text and meaning. It is stored in the notification, and read back from the system. */
+export const reminderContentSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  /** The part of `body` that an edit can make wrong. Empty when names are hidden. */
+  subject: z.string(),
+  hasSound: z.boolean(),
+  payload: reminderPayloadSchema,
+});
+
+export type ReminderContent = z.infer<typeof reminderContentSchema>;
+export type DisplayedReminder = ReminderContent & { displayedAt: number };
 export type DosePayload = z.infer<typeof dosePayloadSchema>;
-export type AnnouncedDose = Pick<ScheduledDose, 'id' | 'medicationId' | 'date'>;
 
 /** Events carry no delivery time, so a `daily` reminder means its latest occurrence at `instant`. */
 export const getAnnouncedDose = (
   { kind, dose }: DosePayload,
   instant: Date,
-): AnnouncedDose => {
-  if (kind !== 'daily') return dose;
+): Pick<ScheduledDose, 'id' | 'date'> => {
+  if (kind !== 'daily') return { id: dose.id, date: dose.date };
   const today = toLocalDate(instant);
   const latestDate =
     toInstant(today, dose.time) <= instant ? today : shiftDate(today, -1);
-  const key = {
-    ...dose,
-    date: latestDate > dose.date ? latestDate : dose.date,
-  };
-  return { ...key, id: createDoseId(key) };
+  const date = latestDate > dose.date ? latestDate : dose.date;
+  return { id: createDoseId({ ...dose, date }), date };
 };
