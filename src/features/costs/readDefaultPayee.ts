@@ -1,7 +1,10 @@
 import type { ExpenseCategory } from '../../domain/records/money';
 import type { Tables } from '../../services/storage/repository';
 
-const CLINIC_CATEGORIES: readonly ExpenseCategory[] = ['treatment', 'test'];
+export const CLINIC_CATEGORIES: readonly ExpenseCategory[] = [
+  'treatment',
+  'test',
+];
 
 /** Every non-empty payee sorts at or after a space. */
 const NON_EMPTY_TEXT = { from: ' ' };

@@ -1,0 +1,51 @@
+import { group } from 'd3-array';
+import { sumReimbursed, type ReimbursedExpense } from '../costs/allocation';
+import { sumAmounts } from '../costs/totals';
+import { PEOPLE, type Person } from '../records/fields';
+import type { ExpenseCategory } from '../records/money';
+import { isTaxIncluded } from './taxInclusion';
+
+/** The included expenses of one person at one payee. */
+export type TaxGroup = {
+  patient: Person;
+  payee: string;
+  categories: ExpenseCategory[];
+  amount: number;
+  reimbursed: number;
+};
+
+export type TaxSheet = {
+  includedExpenses: ReimbursedExpense[];
+  groups: TaxGroup[];
+  paid: number;
+  reimbursed: number;
+};
+
+const listTaxGroups = (
+  expenses: readonly ReimbursedExpense[],
+  patient: Person,
+): TaxGroup[] => {
+  const expensesByPayee = group(
+    expenses.filter(expense => expense.patient === patient),
+    expense => expense.payee,
+  );
+  return Array.from(expensesByPayee, ([payee, rows]) => ({
+    patient,
+    payee,
+    categories: [...new Set(rows.map(row => row.category))],
+    amount: sumAmounts(rows),
+    reimbursed: sumReimbursed(rows),
+  })).sort((first, second) => second.amount - first.amount);
+};
+
+export const buildTaxSheet = (
+  expenses: readonly ReimbursedExpense[],
+): TaxSheet => {
+  const includedExpenses = expenses.filter(isTaxIncluded);
+  return {
+    includedExpenses,
+    groups: PEOPLE.flatMap(patient => listTaxGroups(includedExpenses, patient)),
+    paid: sumAmounts(includedExpenses),
+    reimbursed: sumReimbursed(includedExpenses),
+  };
+};

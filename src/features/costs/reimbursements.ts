@@ -1,0 +1,82 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getPeriodRange, type CostPeriod } from '../../domain/costs/period';
+import type { Cycle } from '../../domain/records/cycle';
+import {
+  reimbursementSchema,
+  type Reimbursement,
+} from '../../domain/records/money';
+import type { LocalDate } from '../../shared/dates/localDate';
+import type { Action } from '../data/action';
+import { useStoredQuery } from '../data/useStoredQuery';
+import {
+  createAmountInputSchema,
+  noteInputSchema,
+  type MoneyFormSchema,
+  type WithAmountText,
+} from './inputSchemas';
+import { readCyclesNewestFirst } from './readCyclesNewestFirst';
+
+export type ReimbursementFormData = {
+  stored: Reimbursement | null;
+  cycles: Cycle[];
+};
+
+export const createReimbursementFormSchema = (
+  currency: string,
+): MoneyFormSchema<Reimbursement> =>
+  reimbursementSchema
+    .extend({
+      amount: createAmountInputSchema(currency),
+      note: noteInputSchema,
+    })
+    .refine(
+      ({ cycleId, coversFrom, coversTo }) =>
+        cycleId !== null ||
+        (coversFrom !== null && coversTo !== null && coversFrom <= coversTo),
+      { path: ['coversTo'] },
+    );
+
+/** The initial form values of a new payment that covers `period`. */
+export const createReimbursementValues = (
+  id: string,
+  period: CostPeriod,
+  today: LocalDate,
+): WithAmountText<Reimbursement> => {
+  const { from, to } = getPeriodRange(period, today);
+  return {
+    id,
+    date: today,
+    amount: '',
+    kind: 'subsidy',
+    recipient: 'me',
+    cycleId: period.kind === 'cycle' ? period.cycle.id : null,
+    coversFrom: from,
+    coversTo: to,
+    note: '',
+  };
+};
+
+export const useReimbursementFormData = (
+  id?: string,
+): UseQueryResult<ReimbursementFormData> =>
+  useStoredQuery({
+    key: ['reimbursementForm', id],
+    tables: ['cycles', 'reimbursements'],
+    read: async tables => ({
+      stored: id === undefined ? null : await tables.reimbursements.get(id),
+      cycles: await readCyclesNewestFirst(tables),
+    }),
+  });
+
+export const saveReimbursement: Action<Reimbursement> = (
+  { repository },
+  reimbursement,
+) =>
+  repository.reimbursements.save(
+    reimbursement.cycleId === null
+      ? reimbursement
+      : { ...reimbursement, coversFrom: null, coversTo: null },
+  );
+
+export const deleteReimbursement: Action<string> = ({ repository }, id) =>
+  repository.reimbursements.delete(id);

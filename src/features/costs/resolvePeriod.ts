@@ -1,0 +1,75 @@
+import { getUnitRange, type CostPeriod } from '../../domain/costs/period';
+import type { Cycle } from '../../domain/records/cycle';
+import type { Tables } from '../../services/storage/repository';
+import { shiftDate, type LocalDate } from '../../shared/dates/localDate';
+import type { CostSelection } from './costPeriodSlice';
+
+export type ResolvedPeriod = {
+  period: CostPeriod;
+  previousCycleId?: string;
+  nextCycleId?: string;
+};
+
+const readLatestCycle = async (
+  { cycles }: Tables<'cycles'>,
+  to: LocalDate,
+): Promise<Cycle | null> => {
+  const [cycle] = await cycles.list({
+    where: { startDate: { to } },
+    orderBy: ['startDate'],
+    descending: true,
+    limit: 1,
+  });
+  return cycle ?? null;
+};
+
+const readEarliestCycle = async (
+  { cycles }: Tables<'cycles'>,
+  from: LocalDate,
+): Promise<Cycle | null> => {
+  const [cycle] = await cycles.list({
+    where: { startDate: { from } },
+    orderBy: ['startDate'],
+    limit: 1,
+  });
+  return cycle ?? null;
+};
+
+const resolveCyclePeriod = async (
+  tables: Tables<'cycles'>,
+  cycleId: string | null,
+  today: LocalDate,
+): Promise<ResolvedPeriod | null> => {
+  const selectedCycle =
+    cycleId === null ? null : await tables.cycles.get(cycleId);
+  const cycle =
+    selectedCycle ??
+    (await readLatestCycle(tables, today)) ??
+    (await readEarliestCycle(tables, today));
+  if (cycle === null) return null;
+  const [previous, next] = await Promise.all([
+    readLatestCycle(tables, shiftDate(cycle.startDate, -1)),
+    readEarliestCycle(tables, shiftDate(cycle.startDate, 1)),
+  ]);
+  return {
+    period: { kind: 'cycle', cycle },
+    previousCycleId: previous?.id,
+    nextCycleId: next?.id,
+  };
+};
+
+/** Null in the cycle view when there are no cycles. */
+export const resolvePeriod = async (
+  tables: Tables<'cycles'>,
+  { view, yearBasis, anchorDate, cycleId, customRange }: CostSelection,
+  today: LocalDate,
+): Promise<ResolvedPeriod | null> => {
+  if (view === 'cycle') return resolveCyclePeriod(tables, cycleId, today);
+  const kind = view === 'month' ? view : yearBasis;
+  const date = anchorDate ?? today;
+  const range =
+    kind === 'range'
+      ? (customRange ?? getUnitRange('year', date))
+      : getUnitRange(kind, date);
+  return { period: { kind, range } };
+};
