@@ -4,6 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { StackRoutes } from '../../features/navigation/routes';
 import { useSettings } from '../../features/settings/useSettings';
 import { ExpenseFormScreen } from '../../screens/costs/ExpenseFormScreen';
+import { PaymentHistoryScreen } from '../../screens/costs/PaymentHistoryScreen';
+import { ReimbursementFormScreen } from '../../screens/costs/ReimbursementFormScreen';
+import { SubsidySheetScreen } from '../../screens/costs/SubsidySheetScreen';
+import { TaxSheetScreen } from '../../screens/costs/TaxSheetScreen';
 import { CycleDetailScreen } from '../../screens/cycles/CycleDetailScreen';
 import { CycleFormScreen } from '../../screens/cycles/CycleFormScreen';
 import { RecordSearchScreen } from '../../screens/cycles/RecordSearchScreen';
@@ -68,6 +72,19 @@ export const StackNavigator = (): ReactNode => {
             name="ExpenseForm"
             getComponent={() => ExpenseFormScreen}
           />
+          <Stack.Screen
+            name="PaymentHistory"
+            getComponent={() => PaymentHistoryScreen}
+          />
+          <Stack.Screen
+            name="ReimbursementForm"
+            getComponent={() => ReimbursementFormScreen}
+          />
+          <Stack.Screen
+            name="SubsidySheet"
+            getComponent={() => SubsidySheetScreen}
+          />
+          <Stack.Screen name="TaxSheet" getComponent={() => TaxSheetScreen} />
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
         </Stack.Group>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CostPeriod } from '../../domain/costs/period';
 import type { LocalDate } from '../../shared/dates/localDate';
 
 export type TabRoutes = {
@@ -30,6 +31,12 @@ export type StackRoutes = {
   DoseHistory: undefined;
 
   ExpenseForm: { expenseId?: string; cycleId?: string } | undefined;
+  PaymentHistory: { period: CostPeriod };
+  /** A new payment covers `period` by default. */
+  ReimbursementForm: { period: CostPeriod; reimbursementId?: string };
+  SubsidySheet: { period: CostPeriod };
+  /** Opens on the calendar year that contains `date`. */
+  TaxSheet: { date: LocalDate };
 
   Backup: undefined;
   Restore: undefined;

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getDateExtent } from '../../domain/costs/period';
+import { sumByMonth, type Subtotal } from '../../domain/costs/totals';
+import { YEAR_BASES } from '../../features/costs/costPeriodSlice';
+import type { CostReport } from '../../features/costs/costReport';
+import { useCostSelection } from '../../features/costs/useCostSelection';
+import { useFormatter } from '../../features/localisation/useFormatter';
+import type { LocalDate } from '../../shared/dates/localDate';
+import { Card, CardSection } from '../../shared/ui/Card';
+import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { AmountRow } from './AmountRow';
+import { CostBreakdown } from './CostBreakdown';
+import { HeadlineAmount } from './HeadlineAmount';
+import { MonthlyChart } from './MonthlyChart';
+import { PeriodSelector } from './PeriodSelector';
+
+/** A custom range can span centuries, so its chart starts and ends at its expenses. */
+const listChartMonths = ({
+  period,
+  expenses,
+}: CostReport): Subtotal<LocalDate>[] => {
+  if (period.kind === 'month' || period.kind === 'cycle') return [];
+  const extent = getDateExtent(expenses.map(({ date }) => date));
+  if (extent === null) return [];
+  return sumByMonth(expenses, period.kind === 'range' ? extent : period.range);
+};
+
+type TotalsCardProps = { report: CostReport };
+
+export const TotalsCard = ({ report }: TotalsCardProps): ReactNode => {
+  const { t, formatMoney } = useFormatter();
+  const { selection, updateSelection } = useCostSelection();
+  const { totals, received } = report;
+  return (
+    <Card unpadded style={styles.card}>
+      {selection.view === 'year' && (
+        <CardSection style={styles.yearBases}>
+          <ChoiceChips
+            label={t('costs.yearBasis.label')}
+            options={YEAR_BASES.map(value => ({
+              value,
+              label: t(`costs.yearBasis.${value}`),
+            }))}
+            value={selection.yearBasis}
+            onChange={yearBasis => updateSelection({ yearBasis })}
+          />
+        </CardSection>
+      )}
+      <PeriodSelector resolved={report} />
+      <CardSection style={styles.headline}>
+        <HeadlineAmount
+          label={t('costs.total')}
+          amount={totals.total}
+          caption={`${t('costs.subsidyEligible')} ${formatMoney(totals.eligible)}`}
+        />
+      </CardSection>
+      <MonthlyChart months={listChartMonths(report)} />
+      <CostBreakdown totals={totals} />
+      {received > 0 && (
+        <CardSection>
+          <AmountRow label={t('costs.received')} amount={-received} />
+          <AmountRow
+            emphasized
+            label={t('costs.net')}
+            amount={totals.total - received}
+          />
+        </CardSection>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 12 },
+  yearBases: { paddingBottom: 0, alignItems: 'center' },
+  headline: { paddingTop: 0 },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getPeriodRange } from '../../domain/costs/period';
+import { useToday } from '../../features/clock/useClock';
+import type { CostReport } from '../../features/costs/costReport';
+import { formatPeriodTitle } from '../../features/costs/costWording';
+import { joinParts } from '../../features/localisation/formatter';
+import { useFormatter } from '../../features/localisation/useFormatter';
+import { readExpenseFile } from '../../features/paperwork/expenseFile';
+import { useSaveFile } from '../../features/paperwork/useSaveFile';
+import { Button } from '../../shared/ui/Button';
+import { Divider } from '../../shared/ui/Card';
+import { ListRow } from '../../shared/ui/ListRow';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
+
+type PaperworkMenuProps = { report: CostReport };
+
+export const PaperworkMenu = ({
+  report: { period, expenses },
+}: PaperworkMenuProps): ReactNode => {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const navigation = useNavigation();
+  const today = useToday();
+  const saveFile = useSaveFile();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeAndRun = (command: () => void) => (): void => {
+    setIsOpen(false);
+    command();
+  };
+  return (
+    <>
+      <Button
+        variant="link"
+        label={t('paperwork.title')}
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        unpadded
+        title={t('paperwork.title')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <ListRow
+          icon={HandCoins}
+          title={t('paperwork.subsidy.title')}
+          description={t('paperwork.subsidy.description')}
+          onPress={closeAndRun(() =>
+            navigation.navigate('SubsidySheet', { period }),
+          )}
+        />
+        <Divider />
+        <ListRow
+          icon={Landmark}
+          title={t('paperwork.tax.title')}
+          description={t('paperwork.tax.description')}
+          onPress={closeAndRun(() =>
+            navigation.navigate('TaxSheet', {
+              date: getPeriodRange(period, today).from,
+            }),
+          )}
+        />
+        {expenses.length > 0 && (
+          <>
+            <Divider />
+            <ListRow
+              icon={FileDown}
+              title={t('paperwork.file.saveCosts')}
+              description={joinParts(
+                formatPeriodTitle(formatter, period),
+                t('paperwork.costCount', { count: expenses.length }),
+              )}
+              onPress={closeAndRun(() =>
+                saveFile(tables => readExpenseFile(tables, formatter, period)),
+              )}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 8 } });

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { getPeriodRange } from '../../domain/costs/period';
+import type { Cycle } from '../../domain/records/cycle';
+import { useToday } from '../../features/clock/useClock';
+import { useFormatter } from '../../features/localisation/useFormatter';
+import {
+  SUBSIDY_BASES,
+  type SubsidyScope,
+} from '../../features/paperwork/subsidySheet';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
+import { ListRow } from '../../shared/ui/ListRow';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
+import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { DateRangeFields } from '../costs/DateRangeFields';
+
+type SubsidyScopeCardProps = {
+  scope: SubsidyScope;
+  /** Newest first. */
+  cycles: readonly Cycle[];
+  onChange: (scope: SubsidyScope) => void;
+};
+
+const CycleChooser = ({
+  scope,
+  cycles,
+  onChange,
+}: SubsidyScopeCardProps): ReactNode => {
+  const { t, formatCycleTitle, formatDateRange } = useFormatter();
+  const today = useToday();
+  const { cycleIds } = scope;
+  const [isOpen, setIsOpen] = useState(cycleIds.length === 0);
+  const selectedTitles = cycles
+    .filter(({ id }) => cycleIds.includes(id))
+    .map(formatCycleTitle)
+    .reverse();
+  const toggleCycle = (cycleId: string, isSelected: boolean): void =>
+    onChange({
+      ...scope,
+      cycleIds: isSelected
+        ? [...cycleIds, cycleId]
+        : cycleIds.filter(id => id !== cycleId),
+    });
+  return (
+    <>
+      <ListRow
+        label={t('paperwork.subsidy.basis.cycles')}
+        title={selectedTitles.join('\n') || t('paperwork.subsidy.chooseCycles')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title={t('paperwork.subsidy.chooseCycles')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        {cycles.map(cycle => (
+          <CheckboxField
+            key={cycle.id}
+            label={formatCycleTitle(cycle)}
+            description={formatDateRange(
+              getPeriodRange({ kind: 'cycle', cycle }, today),
+            )}
+            value={cycleIds.includes(cycle.id)}
+            onChange={isSelected => toggleCycle(cycle.id, isSelected)}
+          />
+        ))}
+        <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
+      </Sheet>
+    </>
+  );
+};
+
+export const SubsidyScopeCard = (props: SubsidyScopeCardProps): ReactNode => {
+  const { t } = useFormatter();
+  const { scope, cycles, onChange } = props;
+  return (
+    <>
+      {cycles.length > 0 && (
+        <SegmentedControl
+          label={t('paperwork.subsidy.basis.label')}
+          options={SUBSIDY_BASES.map(value => ({
+            value,
+            label: t(`paperwork.subsidy.basis.${value}`),
+          }))}
+          value={scope.basis}
+          onChange={basis => onChange({ ...scope, basis })}
+        />
+      )}
+      <Card unpadded>
+        {scope.basis === 'cycles' ? (
+          <CycleChooser {...props} />
+        ) : (
+          <DateRangeFields
+            range={scope.range}
+            onChange={range => onChange({ ...scope, range })}
+          />
+        )}
+      </Card>
+    </>
+  );
+};
