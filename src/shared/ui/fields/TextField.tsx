@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   CONTROL_HEIGHT,
@@ -18,6 +18,7 @@ export type TextFieldProps = Omit<
   TextInputProps,
   'value' | 'maxLength' | 'selection' | 'style'
 > & {
+  ref?: Ref<TextInput>;
   label: string;
   /** Keeps `label` as the accessible name only. */
   labelHidden?: boolean;
