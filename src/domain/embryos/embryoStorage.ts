@@ -10,6 +10,13 @@ export type StoredEmbryo = DatedEntry & { remainingCount: number };
 export const canComeFromStorage = (status: EmbryoStatus): boolean =>
   status === 'transferred' || status === 'discarded';
 
+/** Whether the entry takes embryos out of storage. */
+export const isWithdrawal = ({
+  status,
+  fromStorage,
+}: Pick<EmbryoEntry, 'status' | 'fromStorage'>): boolean =>
+  fromStorage && canComeFromStorage(status);
+
 const normalizeGrade = (grade: string): string =>
   grade.normalize('NFKC').replace(/\s/g, '').toUpperCase();
 
@@ -71,9 +78,7 @@ export const listStoredEmbryos = (
 
   // Explicit sources are deducted first, so that a match cannot take an embryo picked elsewhere.
   const withdrawals = recordedEntries
-    .filter(
-      ({ entry }) => entry.fromStorage && canComeFromStorage(entry.status),
-    )
+    .filter(({ entry }) => isWithdrawal(entry))
     .map(({ entry, visit }) => ({
       entry,
       visit,

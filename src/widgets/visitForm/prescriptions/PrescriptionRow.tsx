@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../../../features/localisation/useFormatter';
+import { createScheduleDraft } from '../../../features/medications/scheduleDraft';
+import { useRunningMedications } from '../../../features/medications/useMedications';
+import { useVisitForm } from '../../../features/visits/VisitFormContext';
+import { normalizeSearchText } from '../../../shared/text/normalizeSearchText';
+import { CardSection } from '../../../shared/ui/Card';
+import { FormTextField } from '../../../shared/ui/fields/FormTextField';
+import { SwitchField } from '../../../shared/ui/fields/SwitchField';
+import { Column, Columns } from '../../../shared/ui/layout';
+import { Notice } from '../../../shared/ui/Notice';
+import { NameSuggestions } from '../../medications/NameSuggestions';
+import { RouteField } from '../../medications/RouteField';
+import { ScheduleEditor } from '../../medications/ScheduleEditor';
+import { UnitField } from '../../medications/UnitField';
+import { FieldInset } from '../formParts';
+
+type DuplicateWarningProps = { name: string };
+
+/** Scheduling a refill of a running medication would double its reminders. */
+const DuplicateWarning = ({ name }: DuplicateWarningProps): ReactNode => {
+  const { t } = useFormatter();
+  const duplicate = useRunningMedications().data?.find(
+    medication =>
+      normalizeSearchText(medication.name) === normalizeSearchText(name.trim()),
+  );
+  return (
+    duplicate && (
+      <CardSection>
+        <Notice
+          variant="caution"
+          message={t('visits.prescriptions.duplicate', {
+            name: duplicate.name,
+          })}
+        />
+      </CardSection>
+    )
+  );
+};
+
+type PrescriptionRowProps = { index: number };
+
+export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
+  const { t } = useFormatter();
+  const { form, setField } = useVisitForm();
+  const { control } = form;
+  const path = `prescriptions.${index}` as const;
+  const row = useWatch({ control, name: path });
+  const unit = useController({ control, name: `${path}.unit` });
+  const schedule = useController({
+    control,
+    name: `${path}.schedule`,
+    rules: { deps: [`${path}.dose`] },
+  });
+  // A removed row is notified before it unmounts.
+  if (row === undefined) return null;
+
+  return (
+    <>
+      <FieldInset>
+        <FormTextField
+          form={form}
+          name={`${path}.name`}
+          label={t('visits.prescriptions.name')}
+          autoCorrect={false}
+        />
+        <NameSuggestions
+          text={row.name}
+          onPick={suggestion => {
+            setField(`${path}.name`, suggestion.name);
+            setField(`${path}.route`, suggestion.route);
+            unit.field.onChange(suggestion.unit);
+          }}
+        />
+        <FormTextField
+          form={form}
+          name={`${path}.dose`}
+          label={t('visits.prescriptions.dose')}
+          inputMode="decimal"
+        />
+      </FieldInset>
+      <Columns style={styles.pickers}>
+        <Column>
+          <UnitField
+            value={row.unit}
+            error={unit.fieldState.error?.message}
+            onChange={unit.field.onChange}
+          />
+        </Column>
+        <Column>
+          <RouteField
+            value={row.route}
+            onChange={route => setField(`${path}.route`, route)}
+          />
+        </Column>
+      </Columns>
+      {row.medicationId === null ? (
+        <SwitchField
+          label={t('visits.prescriptions.schedule')}
+          description={t('visits.prescriptions.scheduleHint')}
+          value={row.schedule !== null}
+          onChange={isOn =>
+            schedule.field.onChange(
+              isOn ? createScheduleDraft(form.getValues('date')) : null,
+            )
+          }
+        />
+      ) : (
+        <CardSection>
+          <Notice
+            variant="done"
+            message={t('visits.prescriptions.scheduled')}
+          />
+        </CardSection>
+      )}
+      {row.schedule && (
+        <>
+          <DuplicateWarning name={row.name} />
+          <ScheduleEditor
+            value={row.schedule}
+            onChange={schedule.field.onChange}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ pickers: { gap: 0 } });
