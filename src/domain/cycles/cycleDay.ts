@@ -1,4 +1,8 @@
-import { countDaysBetween, type LocalDate } from '../../shared/dates/localDate';
+import {
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+} from '../../shared/dates/localDate';
 import type { Cycle } from '../records/cycle';
 
 /** The start date is DAY 1. */
@@ -17,3 +21,12 @@ export const findCycleByDate = (
   cycles: readonly Cycle[],
   date: LocalDate,
 ): Cycle | null => cycles.find(cycle => isDateInCycle(cycle, date)) ?? null;
+
+/** An open cycle runs through `today`, and covers at least its start date. */
+export const getCycleRange = (
+  { startDate, endDate }: Pick<Cycle, 'startDate' | 'endDate'>,
+  today: LocalDate,
+): DateRange => ({
+  from: startDate,
+  to: endDate ?? (today > startDate ? today : startDate),
+});

@@ -8,6 +8,7 @@ export type CycleError =
   | { code: 'anotherOpen'; field: 'endDate'; cycle: Cycle }
   | { code: 'overlap'; field: 'startDate' | 'endDate'; cycle: Cycle }
   | { code: 'visitOutOfRange'; field: 'startDate' | 'endDate'; visit: Visit }
+  | { code: 'startTooEarly'; field: 'startDate'; cycle: Cycle }
   | { code: 'outcomeRequired'; field: 'outcome' };
 
 const findOverlapError = (
