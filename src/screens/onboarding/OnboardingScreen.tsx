@@ -1,17 +1,12 @@
-import type { ReactNode } from 'react';
-import { useAction } from '../../features/data/useAction';
-import { saveSecureSettings } from '../../features/settings/secureSettings';
-import { Button } from '../../shared/ui/Button';
-import { CenteredScreen } from '../../shared/ui/screen/CenteredScreen';
+import { useState, type ReactNode } from 'react';
+import { FirstCycleStep } from '../../widgets/onboarding/FirstCycleStep';
+import { WelcomeStep } from '../../widgets/onboarding/WelcomeStep';
 
 export const OnboardingScreen = (): ReactNode => {
-  const runSaveSecureSettings = useAction(saveSecureSettings);
-  return (
-    <CenteredScreen>
-      <Button
-        label="Skip"
-        onPress={() => runSaveSecureSettings({ onboarded: true })}
-      />
-    </CenteredScreen>
+  const [step, setStep] = useState<'welcome' | 'firstCycle'>('welcome');
+  return step === 'welcome' ? (
+    <WelcomeStep onContinue={() => setStep('firstCycle')} />
+  ) : (
+    <FirstCycleStep onBack={() => setStep('welcome')} />
   );
 };
