@@ -36,12 +36,7 @@ export const DataStatementScreen = (): ReactNode => {
     <Screen title={t('settings.dataStatement.title')}>
       <ScrollContent>
         {GROUPS.map(({ name, sections }) => (
-          // Focusable, so that a keyboard can scroll a screen that has no controls.
-          <Card
-            key={name}
-            tabIndex={0}
-            caption={t(`settings.dataStatement.groups.${name}`)}
-          >
+          <Card key={name} caption={t(`settings.dataStatement.groups.${name}`)}>
             {sections.map(section => (
               <StatementSection
                 key={section}

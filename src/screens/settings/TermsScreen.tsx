@@ -23,7 +23,7 @@ export const TermsScreen = (): ReactNode => {
   return (
     <Screen title={t('settings.terms.title')}>
       <ScrollContent>
-        <Card tabIndex={0}>
+        <Card>
           {SECTIONS.map(({ name, icon }) => (
             <StatementSection
               key={name}

@@ -9,6 +9,7 @@ import { CARD_GAP } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { SCROLL_VIEW_TAB_INDEX } from './ScrollContent';
 import { useBottomInset } from './useBottomInset';
 
 /** Keeps the focused field's error line visible above the footer. */
@@ -39,6 +40,7 @@ export const FormContent = ({
   return (
     <View style={[styles.container, { paddingBottom: bottomInset }]}>
       <KeyboardAwareScrollView
+        tabIndex={SCROLL_VIEW_TAB_INDEX}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.cards}
