@@ -2,6 +2,7 @@ import {
   combineSlices,
   configureStore,
   createAction,
+  type Reducer,
   type Store,
 } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
@@ -21,16 +22,27 @@ const rootReducer = combineSlices(
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-/** Drops every reference to records that have been deleted or replaced. The app stays unlocked. */
+/** Drops every reference to records that have been deleted or replaced. */
 export const resetUiState = createAction('resetUiState');
+
+/** The lock and the reminder problem describe the phone, so a reset keeps them. */
+const selectDeviceState = ({
+  appLock,
+  reminder,
+}: RootState): Partial<RootState> => ({
+  appLock,
+  reminder: { ...reminderSlice.getInitialState(), problem: reminder.problem },
+});
+
+const resettableReducer: Reducer<RootState> = (state, action) =>
+  rootReducer(
+    state && resetUiState.match(action) ? selectDeviceState(state) : state,
+    action,
+  );
 
 export const createUiStore = (): Store<RootState> =>
   configureStore({
-    reducer: (state: RootState | undefined, action) =>
-      rootReducer(
-        resetUiState.match(action) ? { appLock: state?.appLock } : state,
-        action,
-      ),
+    reducer: resettableReducer,
     devTools: false,
     // A toast holds its button's callback. This state is never persisted.
     middleware: getDefaultMiddleware =>

@@ -28,6 +28,7 @@ export const DeleteAllCard = (): ReactNode => {
       confirmLabel: t('settings.deleteAll.firstConfirm'),
       destructive: true,
     })) &&
+    // Shorter than the first dialog, so that a double tap cannot confirm both.
     requestConfirmation({
       title: t('settings.deleteAll.secondTitle'),
       confirmLabel: t('settings.deleteAll.secondConfirm'),
