@@ -9,6 +9,7 @@ import {
 import {
   changeDose,
   findDoseChangeError,
+  getCurrentRegimen,
   type DoseChange,
   type DoseChangeError,
 } from '../../domain/medications/regimens';
@@ -40,13 +41,16 @@ const commitMedications = (
   );
 
 export type MedicationInput = MedicationDetails &
-  Pick<Medication, 'id' | 'active'>;
+  Pick<Medication, 'id' | 'active'> & {
+    /** Keeps the stored dose: a form left open past midnight may show one that a planned change has replaced. */
+    isDoseUnchanged?: boolean;
+  };
 
 /** Creates the medication, or edits it from today on. Resolves to null once saved. */
 export const saveMedication: Action<
   MedicationInput,
   RevisionError | null
-> = async (context, { id, active, ...details }) => {
+> = async (context, { id, active, isDoseUnchanged, ...details }) => {
   const { repository, now, today } = context;
   const stored = await readMedicationWithLogs(repository, id);
   const error = stored && findRevisionError(stored, details.schedule, today);
@@ -54,8 +58,12 @@ export const saveMedication: Action<
 
   const cycle = await readCycleByDate(repository, details.schedule.startDate);
   const cycleId = cycle?.id ?? null;
+  const dose =
+    stored && isDoseUnchanged
+      ? getCurrentRegimen(stored.medication, today).dose
+      : details.dose;
   const medication = stored
-    ? { ...reviseMedication(stored, details, today), cycleId }
+    ? { ...reviseMedication(stored, { ...details, dose }, today), cycleId }
     : createMedication({ ...details, id, cycleId }, now);
   await commitMedications(context, [
     active

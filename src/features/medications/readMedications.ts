@@ -1,5 +1,6 @@
 import { widenForTimeZones } from '../../domain/doses/schedule';
 import {
+  getCourseDates,
   isCourseInRange,
   isMedicationRunning,
 } from '../../domain/medications/course';
@@ -10,7 +11,11 @@ import {
 } from '../../domain/medications/takenTotals';
 import type { Medication } from '../../domain/records/medication';
 import type { Filter, Tables } from '../../services/storage/repository';
-import type { DateRange, LocalDate } from '../../shared/dates/localDate';
+import {
+  shiftDate,
+  type DateRange,
+  type LocalDate,
+} from '../../shared/dates/localDate';
 
 const COURSE_ORDER = ['startDate', 'createdAt'] as const;
 
@@ -64,6 +69,37 @@ export const readRecentMedications = (
   limit: number,
 ): Promise<Medication[]> =>
   medications.list({ orderBy: COURSE_ORDER, descending: true, limit });
+
+/** The `limit` courses that were stopped or ended most recently, newest first. */
+export const readPastMedications = async (
+  { medications }: Tables<'medications'>,
+  today: LocalDate,
+  limit: number,
+): Promise<Medication[]> => {
+  const aroundToday = widenForTimeZones({ from: today, to: today });
+  const candidates = await Promise.all([
+    medications.list({
+      where: { active: false },
+      orderBy: ['stoppedAt'],
+      descending: true,
+      limit,
+    }),
+    medications.list({ where: { active: true, endDate: aroundToday } }),
+    medications.list({
+      where: { active: true, endDate: { to: shiftDate(aroundToday.from, -1) } },
+      orderBy: ['endDate'],
+      descending: true,
+      limit,
+    }),
+  ]);
+  const getEndTimestamp = (medication: Medication): number =>
+    Date.parse(getCourseDates(medication).lastDate ?? today);
+  return candidates
+    .flat()
+    .filter(medication => !isMedicationRunning(medication, today))
+    .sort((first, second) => getEndTimestamp(second) - getEndTimestamp(first))
+    .slice(0, limit);
+};
 
 /** The amounts taken within `range`, by medication name and unit. */
 export const readTakenTotals = async (

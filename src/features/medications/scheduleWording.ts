@@ -10,6 +10,8 @@ import { joinParts, type LanguageFormatter } from '../localisation/formatter';
 import { SCHEDULE_ERROR_CODES } from './scheduleSchema';
 
 const REFERENCE_SUNDAY = '2023-01-01';
+/** Clinics say "tonight at 00:30", which falls on tomorrow's date. */
+const NIGHT_END_TIME = '05:00';
 
 /** Weekday indexes in display order, from Monday. */
 export const WEEKDAY_ORDER = [1, 2, 3, 4, 5, 6, 0];
@@ -65,8 +67,20 @@ export const formatSchedule = (
   const times = schedule.slots.map(({ time }) => time);
   const recurrence = formatRecurrence(formatter, { ...schedule, times });
   const start = formatDate(schedule.startDate, 'weekdayDayMonth');
-  if (schedule.frequency === 'once')
-    return t('medications.summary.once', { date: start, time: times[0] });
+  if (schedule.frequency === 'once') {
+    const time = times[0]!;
+    const previousDate = formatDate(
+      shiftDate(schedule.startDate, -1),
+      'weekdayDayMonth',
+    );
+    return time < NIGHT_END_TIME
+      ? t('medications.summary.onceAfterMidnight', {
+          date: start,
+          time,
+          previousDate,
+        })
+      : t('medications.summary.once', { date: start, time });
+  }
   if (schedule.endDate === null)
     return t('medications.summary.openEnded', { recurrence, start });
   const end = formatDate(schedule.endDate, 'weekdayDayMonth');

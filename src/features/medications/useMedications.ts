@@ -3,11 +3,14 @@ import {
   suggestMedicationNames,
   type NameSuggestion,
 } from '../../domain/medications/nameSuggestions';
+import type { MedicationWithLogs } from '../../domain/medications/reviseMedication';
 import type { Medication } from '../../domain/records/medication';
 import { useToday } from '../clock/useClock';
 import { useStoredQuery } from '../data/useStoredQuery';
 import { useFormatter } from '../localisation/useFormatter';
 import {
+  readMedicationWithLogs,
+  readPastMedications,
   readRecentMedications,
   readRunningMedications,
 } from './readMedications';
@@ -23,6 +26,27 @@ export const useRunningMedications = (): UseQueryResult<Medication[]> => {
     keepPrevious: true,
   });
 };
+
+export const usePastMedications = (
+  limit: number,
+): UseQueryResult<Medication[]> => {
+  const today = useToday();
+  return useStoredQuery({
+    key: ['pastMedications', today, limit],
+    tables: ['medications'],
+    read: tables => readPastMedications(tables, today, limit),
+    keepPrevious: true,
+  });
+};
+
+export const useMedicationWithLogs = (
+  medicationId: string,
+): UseQueryResult<MedicationWithLogs | null> =>
+  useStoredQuery({
+    key: ['medicationWithLogs', medicationId],
+    tables: ['medications', 'doseLogs'],
+    read: tables => readMedicationWithLogs(tables, medicationId),
+  });
 
 export const useNameSuggestions = (text: string): NameSuggestion[] => {
   const { language } = useFormatter();

@@ -26,6 +26,8 @@ type ScheduleEditorProps = {
   onChange: (value: ScheduleDraft) => void;
   /** The medication being edited, if any. */
   stored?: MedicationWithLogs | null;
+  /** When false, the summary says that nothing will be scheduled. */
+  isActive?: boolean;
 };
 
 /** Rows for an unpadded card, with inline errors and a summary. */
@@ -33,6 +35,7 @@ export const ScheduleEditor = ({
   value,
   onChange,
   stored = null,
+  isActive = true,
 }: ScheduleEditorProps): ReactNode => {
   const { t } = useFormatter();
   const today = useToday();
@@ -64,7 +67,11 @@ export const ScheduleEditor = ({
         </>
       )}
       {schedule && !revisionError && (
-        <ScheduleSummary schedule={schedule} stored={stored} />
+        <ScheduleSummary
+          schedule={schedule}
+          stored={stored}
+          isActive={isActive}
+        />
       )}
     </View>
   );

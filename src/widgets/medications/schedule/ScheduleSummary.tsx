@@ -13,12 +13,14 @@ import { Notice } from '../../../shared/ui/Notice';
 type ScheduleSummaryProps = {
   schedule: Schedule;
   stored: MedicationWithLogs | null;
+  isActive: boolean;
 };
 
 /** Reads the schedule back, so that a wrong day or time is noticed before it is saved. */
 export const ScheduleSummary = ({
   schedule,
   stored,
+  isActive,
 }: ScheduleSummaryProps): ReactNode => {
   const formatter = useFormatter();
   const { t, formatDate } = formatter;
@@ -29,11 +31,15 @@ export const ScheduleSummary = ({
   );
   return (
     <CardSection>
-      {doses.length === 0 ? (
+      {!isActive || doses.length === 0 ? (
         <Notice
           variant="caution"
           title={title}
-          message={t('medications.summary.noneUpcoming')}
+          message={
+            isActive
+              ? t('medications.summary.noneUpcoming')
+              : t('medications.summary.inactive')
+          }
         />
       ) : (
         <Notice
