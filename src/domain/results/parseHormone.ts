@@ -8,6 +8,7 @@ import {
 import {
   hasNonMeasurementSuffix,
   parseSingleNumber,
+  RANGE_CONTINUATION,
   removeLabelSeparator,
   type ParsedPrefix,
 } from './valueSyntax';
@@ -29,6 +30,11 @@ const LEADING_COMPARATOR = /^([<>]=?|[≤≥≦≧]) ?/;
 const TRAILING_COMPARATOR = /^ ?(未満|以下|以上)/;
 /** Any concentration, so that an unsupported unit is not mistaken for a missing one. */
 const CONCENTRATION_UNIT = /^ ?\(?([a-zµ]{1,4} ?\/ ?[dm]?l)\b\)?/;
+
+/** `hCG 5000 trigger` is a dose, whereas `E2 2400 trigger tonight` is a result. */
+const INJECTED_HORMONES: readonly Hormone[] = ['hCG', 'FSH'];
+const INJECTION_SUFFIX =
+  /^ ?(?:injection|shot|trigger|を?(?:自己)?(?:注射|筋注|投与))/;
 
 const parseComparator = (
   pattern: RegExp,
@@ -67,10 +73,14 @@ export const parseHormone = (
 
   const trailingUnit = parseUnit(number.remainingText);
   const isUnclear =
-    trailingUnit.value === null &&
-    (CONCENTRATION_UNIT.test(number.remainingText) ||
-      hasNonMeasurementSuffix(number.remainingText));
-  if (isUnclear) return null;
+    trailingUnit.value === null
+      ? CONCENTRATION_UNIT.test(number.remainingText) ||
+        hasNonMeasurementSuffix(number.remainingText)
+      : RANGE_CONTINUATION.test(trailingUnit.remainingText);
+  const isDose =
+    INJECTED_HORMONES.includes(hormone) &&
+    INJECTION_SUFFIX.test(number.remainingText);
+  if (isUnclear || isDose) return null;
 
   return {
     kind: 'hormone',

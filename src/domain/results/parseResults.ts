@@ -20,11 +20,13 @@ const HORMONE_PATTERNS: Record<Hormone, string> = {
   TSH: 'tsh',
 };
 
-const OVARY_WORD = '(?: ?(?:ovary|follicles?|側|の?卵[巣胞]))?';
+/** What can stand between a side and its sizes, as in `right ovary: 2 follicles` or `右卵胞2個`. */
+const SIDE_SUFFIX =
+  '(?: ?(?:ovary|follicles?|側|の?卵[巣胞]))?(?:[ :]{0,2}\\d\\d? ?(?:follicles?|[個つ]))?';
 const SIDE_PATTERNS: Record<OvarySide, string> = {
-  right: `(?:right|rt?|(?<!左)右)${OVARY_WORD}`,
+  right: `(?:right|rt?|(?<!左)右)${SIDE_SUFFIX}`,
   // The lookbehind excludes the litre in units such as pmol/L.
-  left: `(?:left|lt|(?<!(?:mol|u|g) ?/ ?)l|左)${OVARY_WORD}`,
+  left: `(?:left|lt|(?<!(?:mol|u|g) ?/ ?)l|左)${SIDE_SUFFIX}`,
   unspecified: 'follicles?(?: sizes?)?|卵胞(?:径|サイズ)?',
 };
 

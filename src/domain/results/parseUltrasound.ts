@@ -12,17 +12,28 @@ import {
 } from './valueSyntax';
 
 const MAX_MILLIMETRES = 40;
+/** Exceeds any real scan, and bounds the work done for one label. */
+const MAX_GROUP_COUNT = 60;
+
 const MILLIMETRE_UNIT = /^ ?(?:mm|ミリ)/;
-/** `10mm以下` and `9mm-10mm` state bounds, not sizes. */
-const BOUND_SUFFIX = /^ ?(?:未満|以下|以上|[-–~〜→] ?\d)/;
-const LIST_IN_CENTIMETRES = /^[\d.,、 ]+(?:cm|センチ)/;
-/** Captures comma-joined sizes, their unit, and a count written as `×2` or `2個`. */
-const SIZE_LIST_ITEM =
-  /^(\d+(?:[.,]\d+)*)(?:( ?(?:mm|ミリ))(?:[ が]?(\d\d?)[個つ])?)?(?: ?[×x*✕] ?(\d\d?)個?)?/;
-const LIST_SEPARATOR = /^ ?(?:[,、・と]|and)? ?/;
+const COMMA_JOINED_SIZES = /^\d+(?:[.,]\d+)*/;
 const SIZE = /^[1-9]\d?(?:\.\d\d?)?$/;
+const COUNT_WITH_COUNTER = /^ ?[×x*✕が]? ?([1-9]\d?)[個つ]/;
+const MULTIPLIER = /^ ?[×x*✕] ?([1-9])(?: ?(mm|ミリ))?/;
+const LIST_SEPARATOR = /^ ?(?:[,、・と]|and)? ?/;
+
+/** `10mm以下` states a bound, not a size. */
+const BOUND_SUFFIX = /^ ?(?:未満|以下|以上)/;
 /** `18,5` can be 18.5, or 18 and 5. */
 const POSSIBLE_DECIMAL_COMMA = /^\d+,\d$/;
+const UNCLEAR_LISTS = [
+  // Centimetres, with the unit written once at the end
+  /^[\d.,、 ]+(?:cm|センチ)/,
+  // `3 (18, 16, 14)` or `18 (2)`: either number can be the count.
+  /^\d+ ?[(:] ?\d/,
+  // `R 3 L 2`: a lone small number is more likely a count than a size.
+  /^[1-5](?![ .,、・×x*✕]{0,3}(?:\d|mm|ミリ))/,
+];
 
 const isFollicleSize = (digits: string): boolean =>
   SIZE.test(digits) && Number(digits) <= MAX_MILLIMETRES;
@@ -30,34 +41,50 @@ const isFollicleSize = (digits: string): boolean =>
 const hasUnclearSuffix = (text: string): boolean =>
   BOUND_SUFFIX.test(text) || hasNonMeasurementSuffix(text);
 
-/** `18×16` gives two diameters of one follicle. Diameters are similar, so a much smaller number is a count. */
-const isPlausibleCount = (count: number, size: number): boolean =>
-  count < 10 && count <= size / 2;
+/** Parses the unit and count that follow `size`. A doubtful multiplier stays in `remainingText`. */
+const parseFollicleCount = (
+  size: number,
+  text: string,
+): ParsedPrefix<number> => {
+  const countText = text.replace(MILLIMETRE_UNIT, '');
+  const counted = COUNT_WITH_COUNTER.exec(countText);
+  if (counted)
+    return {
+      value: Number(counted[1]),
+      remainingText: countText.slice(counted[0].length),
+    };
 
+  const [matchedText = '', multiplier = '1', trailingUnit] =
+    MULTIPLIER.exec(countText) ?? [];
+  // `10×9` gives two diameters of one follicle, whereas `10×2` and `10mm×9` give counts.
+  const isCount =
+    Number(multiplier) <= size / 2 ||
+    (MILLIMETRE_UNIT.test(text) && !trailingUnit);
+  return isCount
+    ? {
+        value: Number(multiplier),
+        remainingText: countText.slice(matchedText.length),
+      }
+    : { value: 1, remainingText: countText };
+};
+
+/** Parses `18`, `18,16` or `18mm×2`. */
 const parseSizeListItem = (
   text: string,
 ): ParsedPrefix<FollicleGroup[]> | null => {
-  const match = SIZE_LIST_ITEM.exec(text);
-  if (!match) return null;
-  const [matchedText, sizesText = '', unit, wordCount, multiplier] = match;
-  const remainingText = text.slice(matchedText.length);
+  const sizesText = COMMA_JOINED_SIZES.exec(text)?.[0] ?? '';
   const sizeTexts = sizesText.split(',');
   if (
     POSSIBLE_DECIMAL_COMMA.test(sizesText) ||
-    !sizeTexts.every(isFollicleSize) ||
-    MILLIMETRE_UNIT.test(remainingText) ||
-    hasUnclearSuffix(remainingText)
+    !sizeTexts.every(isFollicleSize)
   )
     return null;
 
-  const lastCount = Number(multiplier ?? wordCount ?? 1);
-  if (lastCount === 0) return null;
-  if (
-    multiplier &&
-    !unit &&
-    !isPlausibleCount(lastCount, Number(sizeTexts.at(-1)))
-  )
-    return null;
+  const { value: lastCount, remainingText } = parseFollicleCount(
+    Number(sizeTexts.at(-1)),
+    text.slice(sizesText.length),
+  );
+  if (hasUnclearSuffix(remainingText)) return null;
   const groups = sizeTexts.map((sizeText, index) => ({
     size: Number(sizeText),
     count: index === sizeTexts.length - 1 ? lastCount : 1,
@@ -65,16 +92,13 @@ const parseSizeListItem = (
   return { value: groups, remainingText };
 };
 
-/** Exceeds any real scan, and bounds the work done for one label. */
-const MAX_GROUP_COUNT = 60;
-
 /** Parses the `text` after a side's name, up to the first item that is not clearly a size. */
 export const parseFollicles = (
   side: OvarySide,
   text: string,
 ): FollicleReading | null => {
-  const listText = removeLabelSeparator(text);
-  if (LIST_IN_CENTIMETRES.test(listText)) return null;
+  const listText = removeLabelSeparator(text).replace(/^\(/, '');
+  if (UNCLEAR_LISTS.some(pattern => pattern.test(listText))) return null;
   const groups: FollicleGroup[] = [];
   let item = parseSizeListItem(listText);
   while (item) {

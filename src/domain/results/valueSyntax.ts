@@ -1,27 +1,32 @@
 // These patterns match text that parseResults has normalized: lowercase, half-width, single spaces.
 import { parseDecimal } from '../../shared/numbers/parseNumber';
 
-const LABEL_SEPARATOR = /^(?: - | ?(?:値|level)? ?(?:[:=はが]|is |was )? ?)/;
+const LABEL_SEPARATOR = /^\)?(?: - | ?(?:値|level)? ?(?:[:=はが]|is |was )? ?)/;
 
 /** Removes what joins a label to its value, such as `: ` or `は`. */
 export const removeLabelSeparator = (text: string): string =>
   text.replace(LABEL_SEPARATOR, '');
 
+/** Follows the first value of a range or trend, as in `9mm-10mm` or `300 pg/mL → 800`. */
+export const RANGE_CONTINUATION = /^ ?(?:[-–—−ー~〜→⇒]|->|to) ?\d/;
+
 const NON_MEASUREMENT_SUFFIXES = [
+  RANGE_CONTINUATION,
   // An unknown unit, an exponent or more digits: 1.2k, 1e3, 10², 2.5.1
   /^(?:[a-zµ\d%^²³]|[.:']\d)/,
-  // A date, range, trend or product: 5/12, 10-12, 300→800, 2×10
-  /^ ?(?:[/\-–—−ー~〜→⇒>×x*+±]|->|to|or) ?\d/,
+  // A date or an expression: 5/12, 2×10, 8 or 9
+  /^ ?(?:[/>×x*✕+±]|or) ?\d/,
+  // An open range or a percentage
   /^ ?(?:[~〜%]|から)/,
   // A date, time or duration
   /^ ?(?:[年月日時週]|(?:am|pm|hours?|days?|weeks?|dpo|dpt)\b)/,
   /^ (?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?)\b/,
   /^ (?:aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)\b/,
   // A dose: several hormones are also given as medication.
-  /^ ?(?:単位|錠|枚|本|を?(?:自己)?注射|筋注|投与)/,
-  /^ (?:m?iu|units?|[mµunp]g|mcg|[np]mol|ml|tablets?|patch(?:es)?|injection|shot|trigger)\b/,
+  /^ ?(?:単位|錠|枚|本(?!日))/,
+  /^ (?:m?iu|units?|[mµunp]g|mcg|[np]mol|ml|tablets?|patch(?:es)?)\b/,
   // A count, a price or another scale
-  /^ ?(?:[個つコ回円万千台]|センチ|(?:follicles?|eggs?|times|yen|cm)\b)/,
+  /^ ?(?:[個つコ回円万千台]|センチ|(?:follicles?|eggs?|small|large|times|yen|cm)\b)/,
 ];
 
 /** True when `followingText` shows that the number before it is not a plain measurement. */
