@@ -42,7 +42,7 @@ export const CalendarCell = memo(
       <View
         style={[
           styles.tile,
-          !isFuture && styles.editableTile,
+          isFuture ? styles.futureTile : styles.editableTile,
           mood !== null && { backgroundColor: colors.moodTints[mood - 1] },
         ]}
       >
@@ -104,6 +104,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
   },
   editableTile: { backgroundColor: colors.canvas },
+  futureTile: { paddingVertical: 2, borderWidth: 1, borderColor: colors.well },
   todayRing: {
     position: 'absolute',
     inset: 0,

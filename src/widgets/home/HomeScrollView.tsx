@@ -51,7 +51,6 @@ export const HomeScrollView = ({
         {children}
       </Animated.ScrollView>
       <Animated.View
-        testID="status-bar-backdrop"
         style={[styles.backdrop, { height: insets.top }, opacityStyle]}
       >
         <GradientFill colors={colors.heroGradient.slice(0, 2)} />
