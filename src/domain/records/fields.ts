@@ -12,7 +12,7 @@ export const PEOPLE = ['me', 'partner'] as const;
 export type Person = (typeof PEOPLE)[number];
 
 export const idSchema = z.string().min(1).max(200);
-export const sortIndexSchema = z.number().int().min(0);
+export const sortIndexSchema = z.number().int().safe().min(0);
 export const shortTextSchema = createTextSchema(SHORT_TEXT_MAX_LENGTH);
 export const longTextSchema = createTextSchema(LONG_TEXT_MAX_LENGTH);
 export const amountSchema = createNumberSchema(1, MAX_AMOUNT).int();
