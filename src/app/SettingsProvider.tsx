@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { createFormatter } from '../features/localisation/formatter';
@@ -8,6 +8,7 @@ import type { Settings } from '../features/settings/readSettings';
 import { SettingsContext } from '../features/settings/useSettings';
 import { useServices } from '../services/ServicesContext';
 import { ThemeNameContext } from '../shared/theme/theme';
+import { useViewPlatform } from '../shared/ui/viewPlatform';
 
 type SettingsProviderProps = { settings: Settings; children: ReactNode };
 
@@ -17,6 +18,7 @@ export const SettingsProvider = ({
   children,
 }: SettingsProviderProps): ReactNode => {
   const { getLanguageTags } = useServices();
+  const { applyNativeTheme } = useViewPlatform();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName =
     settings.theme === 'system' ? systemThemeName : settings.theme;
@@ -32,6 +34,10 @@ export const SettingsProvider = ({
       }),
     [language, currency, partnerName, myPayerName, partnerPayerName],
   );
+
+  useEffect(() => {
+    applyNativeTheme?.(settings.theme);
+  }, [applyNativeTheme, settings.theme]);
 
   return (
     <SettingsContext value={settings}>

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { ViewPlatform } from '../shared/ui/viewPlatform';
 import { AndroidDateTimeInput } from './dateTimeInput/AndroidDateTimeInput';
 import { IosDateTimeInput } from './dateTimeInput/IosDateTimeInput';
@@ -9,4 +9,6 @@ export const deviceViewPlatform: ViewPlatform = {
     Platform.OS === 'ios' ? IosDateTimeInput : AndroidDateTimeInput,
   SheetTextInput: BottomSheetTextInput,
   useTextScale: () => 1,
+  applyNativeTheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

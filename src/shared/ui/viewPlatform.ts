@@ -6,6 +6,7 @@ import {
 } from 'react';
 import { useWindowDimensions, type TextInputProps } from 'react-native';
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import type { ThemeName } from '../theme/theme';
 
 export type DateTimeInputProps = {
   mode: 'date' | 'time';
@@ -27,6 +28,8 @@ export type ViewPlatform = {
   SheetTextInput: ComponentType<TextInputProps>;
   /** A text scale that the renderer does not apply itself. Phones apply their own, so it is 1 there. */
   useTextScale: () => number;
+  /** Makes native dialogs and the keyboard follow the app's theme setting. */
+  applyNativeTheme?: (theme: ThemeName | 'system') => void;
 };
 
 export const ViewPlatformContext = createContext<ViewPlatform | null>(null);
