@@ -125,6 +125,8 @@ export const planReminders = (
 
   const plan = new Set<Reminder>();
   addSoonest(plan, nearTerm, capacity);
+  // Read before the expansion below, which also removes repeats from the plan.
+  const nearTermNoticeTime = getOverflowNoticeTime(plan, nearTerm);
   addSoonest(
     plan,
     oneShots.filter(oneShot => !isRecurringDose(oneShot)),
@@ -134,7 +136,7 @@ export const planReminders = (
   addSoonest(plan, oneShots, capacity);
 
   const noticeTime = Math.min(
-    getOverflowNoticeTime(plan, nearTerm),
+    nearTermNoticeTime,
     getOverflowNoticeTime(plan, oneShots),
     ...courses.map(course => getCourseNoticeTime(plan, course)),
     ...overdueReminders.map(getRetryTime),

@@ -1,8 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Preferences } from '../../domain/records/settings';
 import type { DoseReminder, Reminder } from '../../domain/reminders/reminder';
 import type { ReminderContent } from '../../domain/reminders/reminderContent';
 import type { ReminderLabels } from '../../services/reminders/reminderService';
-import { joinParts, type LanguageFormatter } from '../localisation/formatter';
+import type { Language } from '../../shared/language';
+import {
+  createLanguageFormatter,
+  joinParts,
+  type LanguageFormatter,
+} from '../localisation/formatter';
 
 export type WordingOptions = Pick<
   Preferences,
@@ -10,6 +16,17 @@ export type WordingOptions = Pick<
 > & { formatter: LanguageFormatter };
 
 type ReminderText = Pick<ReminderContent, 'title' | 'body' | 'subject'>;
+
+/** Memoized for one plan, whose 50 reminders share most of their text. */
+export const createPlanFormatter = (language: Language): LanguageFormatter => {
+  const formatter = createLanguageFormatter(language);
+  return {
+    ...formatter,
+    t: weakMapMemoize(formatter.t),
+    formatDose: weakMapMemoize(formatter.formatDose),
+    formatDate: weakMapMemoize(formatter.formatDate),
+  };
+};
 
 export const formatDueTitle = (
   { t }: LanguageFormatter,

@@ -3,13 +3,12 @@ import type { ReminderRecords } from '../../domain/reminders/reminder';
 import { isPlannedVisit } from '../../domain/visits/plannedVisit';
 import { shiftDate } from '../../shared/dates/localDate';
 import type { Action, ActionContext } from '../data/action';
-import { createLanguageFormatter } from '../localisation/formatter';
 import { resolveLanguage } from '../localisation/i18n';
 import { readRunningMedications } from '../medications/readMedications';
 import { readPreferences } from '../settings/preferences';
 import { reconcileNotifications } from './reconcileNotifications';
 import { findAccessProblem, type ReminderProblem } from './reminderProblem';
-import { buildReminderLabels } from './reminderWording';
+import { buildReminderLabels, createPlanFormatter } from './reminderWording';
 import { savePlanMetadata } from './savePlanMetadata';
 
 const NO_RECORDS: ReminderRecords = {
@@ -47,7 +46,7 @@ const applyPlan = async (
     reminders.canDeliverLate ? reminders.listScheduled() : [],
     reminders.listDisplayed(),
   ]);
-  const formatter = createLanguageFormatter(
+  const formatter = createPlanFormatter(
     resolveLanguage(preferences.language, getLanguageTags()),
   );
   const { requests, retainedIds, staleDisplayedIds } = reconcileNotifications({
