@@ -18,7 +18,7 @@ import type { VisitFormValues } from './visitFormValues';
 
 export type VisitFormState = VisitFormData & {
   form: UseFormReturn<VisitFormValues, unknown, VisitInput>;
-  /** Sets a value as a user's edit: it is validated, and marks the form as changed. */
+  /** Sets a value and validates it, as typing does. */
   setField: UseFormSetValue<VisitFormValues>;
 };
 

@@ -3,7 +3,11 @@ import { createDeleteChange, type Change } from '../../domain/records/changes';
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { Action } from '../data/action';
-import { visitFormShape, type VisitFormValues } from './visitFormValues';
+import {
+  isBlankPrescription,
+  visitFormShape,
+  type VisitFormValues,
+} from './visitFormValues';
 
 const visitDraftSchema = z.object({
   /** The stored visit being edited; absent for a new visit. */
@@ -16,14 +20,21 @@ export type VisitDraft = z.infer<typeof visitDraftSchema>;
 const getDraftId = (visitId = 'new'): string => `visit/${visitId}`;
 
 /**
- * Returns null when `values` equal `initialValues`. A draft holds only the fields that differ,
+ * Returns null when `formValues` equal `initialValues`. A draft holds only the fields that differ,
  * so that restoring it does not undo an edit made on another screen in the meantime.
  */
 export const createVisitDraft = (
   visitId: string | undefined,
-  values: VisitFormValues,
+  formValues: VisitFormValues,
   initialValues: VisitFormValues,
 ): VisitDraft | null => {
+  // Expanding the section adds a blank row, which is not an edit.
+  const values = {
+    ...formValues,
+    prescriptions: formValues.prescriptions.filter(
+      row => !isBlankPrescription(row),
+    ),
+  };
   const changedNames = visitFormShape
     .keyof()
     .options.filter(

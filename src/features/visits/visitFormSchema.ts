@@ -29,7 +29,7 @@ import { scheduleSchema } from '../medications/scheduleSchema';
 import { addTypedProcedure, type ProcedureCatalog } from './customProcedures';
 import {
   visitFormShape,
-  type PrescriptionValues,
+  isBlankPrescription,
   type VisitFormValues,
 } from './visitFormValues';
 
@@ -82,13 +82,6 @@ const prescriptionInputSchema = shape.prescriptions.element.extend({
   unit: prescriptionSchema.shape.unit.transform(unit => unit.trim()),
   schedule: scheduleSchema.nullable(),
 });
-
-const isBlankPrescription = ({
-  name,
-  dose,
-  schedule,
-}: PrescriptionValues): boolean =>
-  name.trim() === '' && dose.trim() === '' && schedule === null;
 
 /** Blank rows are dropped. */
 const createPrescriptionsSchema = (

@@ -65,7 +65,7 @@ export const visitFormShape = bookingShape.extend({
 
 export type VisitFormValues = z.infer<typeof visitFormShape>;
 export type EmbryoValues = VisitFormValues['embryos'][number];
-export type PrescriptionValues = VisitFormValues['prescriptions'][number];
+type PrescriptionValues = VisitFormValues['prescriptions'][number];
 export type CostLineValues = VisitFormValues['costLines'][number];
 
 export const NO_APPOINTMENT: VisitFormValues['appointment'] = {
@@ -84,6 +84,13 @@ export const createPrescriptionValues = (id: string): PrescriptionValues => ({
   medicationId: null,
   schedule: null,
 });
+
+export const isBlankPrescription = ({
+  name,
+  dose,
+  schedule,
+}: PrescriptionValues): boolean =>
+  name.trim() === '' && dose.trim() === '' && schedule === null;
 
 export const createCostLineValues = (
   fields: Partial<CostLineValues> & Pick<CostLineValues, 'id' | 'payer'>,

@@ -7,7 +7,7 @@ import type { VisitFormValues } from '../../features/visits/visitFormValues';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import type { TextFieldProps } from '../../shared/ui/fields/TextField';
 import { ResultChips } from '../results/ResultChips';
-import { FieldInset } from './formParts';
+import { FieldChips, FieldInset } from './formParts';
 
 const MAX_SINGLE_LINE_LENGTH = 40;
 
@@ -44,7 +44,9 @@ const ResultField = ({ kind, ref, onNext }: ResultFieldProps): ReactNode => {
             onSubmitEditing: onNext,
           })}
       />
-      <ResultChips text={text} />
+      <FieldChips name={name}>
+        <ResultChips text={text} />
+      </FieldChips>
     </>
   );
 };

@@ -20,7 +20,7 @@ import { ChipRow } from '../../shared/ui/layout';
 import { Notice } from '../../shared/ui/Notice';
 import { Tag } from '../../shared/ui/Tag';
 import { CycleDateField } from './CycleDateField';
-import { FieldInset, VisitTypeField } from './formParts';
+import { FieldChips, FieldInset, VisitTypeField } from './formParts';
 
 type ExistingAppointmentNoticeProps = { date: LocalDate };
 
@@ -107,19 +107,17 @@ const ClinicField = (): ReactNode => {
         autoCapitalize="words"
       />
       {otherClinics.length > 0 && (
-        <ChipRow
-          role="group"
-          aria-label={t('visits.recentClinics')}
-          style={styles.recentClinics}
-        >
-          {otherClinics.map(name => (
-            <Chip
-              key={name}
-              label={name}
-              onPress={() => setField('clinic', name)}
-            />
-          ))}
-        </ChipRow>
+        <FieldChips name="clinic">
+          <ChipRow role="group" aria-label={t('visits.recentClinics')}>
+            {otherClinics.map(name => (
+              <Chip
+                key={name}
+                label={name}
+                onPress={() => setField('clinic', name)}
+              />
+            ))}
+          </ChipRow>
+        </FieldChips>
       )}
     </FieldInset>
   );
@@ -147,5 +145,4 @@ export const VisitBasicsCard = (): ReactNode => {
 const styles = StyleSheet.create({
   notice: { marginHorizontal: 12, marginBottom: 12, paddingBottom: 4 },
   clinic: { paddingTop: 10 },
-  recentClinics: { paddingBottom: 10 },
 });

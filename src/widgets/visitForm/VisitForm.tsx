@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { useDraftAutosave } from '../../features/visits/useDraftAutosave';
@@ -11,6 +11,7 @@ import {
   useVisitForm,
   useVisitPlacements,
 } from '../../features/visits/VisitFormContext';
+import { createVisitDraft } from '../../features/visits/visitDrafts';
 import { Button } from '../../shared/ui/Button';
 import { Notice } from '../../shared/ui/Notice';
 import { useDiscardConfirmation } from '../../shared/ui/overlays/useDiscardConfirmation';
@@ -23,14 +24,19 @@ type VisitFormProps = { onDraftDiscarded: () => void };
 
 export const VisitForm = ({ onDraftDiscarded }: VisitFormProps): ReactNode => {
   const { t } = useFormatter();
-  const { form, stored, draft, originCycleId } = useVisitForm();
-  const { isDirty, isSubmitted, errors } = useFormState({
+  const { form, stored, draft, initialValues, originCycleId } = useVisitForm();
+  const { isSubmitted, errors } = useFormState({
     control: form.control,
+  });
+  const hasChanges = useWatch({
+    control: form.control,
+    compute: values =>
+      createVisitDraft(stored?.visit.id, values, initialValues) !== null,
   });
   const placements = useVisitPlacements();
   const { runFinalCommit, discardDraft } = useDraftAutosave();
   const { closeForm } = useUnsavedChangesGuard(
-    isDirty || draft !== null,
+    hasChanges || draft !== null,
     discardDraft,
   );
   const confirmDiscard = useDiscardConfirmation();

@@ -46,7 +46,7 @@ export const VisitFormProvider = ({
       ...data,
       form,
       setField: (name, value) =>
-        form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+        form.setValue(name, value, { shouldValidate: true }),
     }),
     [data, form],
   );

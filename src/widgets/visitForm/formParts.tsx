@@ -1,9 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useFormState, type FieldPath } from 'react-hook-form';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { VISIT_TYPES, type VisitType } from '../../domain/records/visit';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { useVisitForm } from '../../features/visits/VisitFormContext';
+import type { VisitFormValues } from '../../features/visits/visitFormValues';
 import { CARD_PADDING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
@@ -16,6 +19,21 @@ import type { ChoiceProps } from '../../shared/ui/option';
 export const FieldInset = ({ style, ...props }: ViewProps): ReactNode => (
   <View {...props} style={[styles.inset, style]} />
 );
+
+type FieldChipsProps = {
+  name: FieldPath<VisitFormValues>;
+  children: ReactNode;
+};
+
+/** Shifts chips into the space that the text field above reserves for its error, while that space is unused. */
+export const FieldChips = ({ name, children }: FieldChipsProps): ReactNode => {
+  const { form } = useVisitForm();
+  const { invalid } = form.getFieldState(
+    name,
+    useFormState({ control: form.control, name }),
+  );
+  return <View style={!invalid && styles.raised}>{children}</View>;
+};
 
 type RemovableGroupProps = {
   title: string;
@@ -73,6 +91,7 @@ export const VisitTypeField = (
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: CARD_PADDING },
+  raised: { top: -12 },
   start: { alignItems: 'flex-start' },
   header: {
     paddingLeft: CARD_PADDING,

@@ -15,7 +15,7 @@ import { NameSuggestions } from '../../medications/NameSuggestions';
 import { RouteField } from '../../medications/RouteField';
 import { ScheduleEditor } from '../../medications/ScheduleEditor';
 import { UnitField } from '../../medications/UnitField';
-import { FieldInset } from '../formParts';
+import { FieldChips, FieldInset } from '../formParts';
 
 type DuplicateWarningProps = { name: string };
 
@@ -66,14 +66,16 @@ export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
           label={t('visits.prescriptions.name')}
           autoCorrect={false}
         />
-        <NameSuggestions
-          text={row.name}
-          onPick={suggestion => {
-            setField(`${path}.name`, suggestion.name);
-            setField(`${path}.route`, suggestion.route);
-            unit.field.onChange(suggestion.unit);
-          }}
-        />
+        <FieldChips name={`${path}.name`}>
+          <NameSuggestions
+            text={row.name}
+            onPick={suggestion => {
+              setField(`${path}.name`, suggestion.name);
+              setField(`${path}.route`, suggestion.route);
+              unit.field.onChange(suggestion.unit);
+            }}
+          />
+        </FieldChips>
         <FormTextField
           form={form}
           name={`${path}.dose`}
