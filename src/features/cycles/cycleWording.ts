@@ -4,6 +4,7 @@ import type { RankedCycle } from '../../domain/cycles/treatmentOrdinals';
 import type { Cycle } from '../../domain/records/cycle';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { LanguageFormatter } from '../localisation/formatter';
+import { formatCycleName } from '../visits/visitWording';
 
 export const formatCycleDates = (
   { t, formatDate, formatDateRange }: LanguageFormatter,
@@ -53,8 +54,8 @@ export const formatCycleError = (
     });
   if (!('cycle' in error)) return t(`cycles.error.${error.code}`);
 
-  const { number, startDate, endDate } = error.cycle;
-  const cycle = t('vocabulary.cycleName', { number });
+  const { startDate, endDate } = error.cycle;
+  const cycle = formatCycleName(t, error.cycle);
   const date = formatDate(startDate, 'dayMonthYear');
   if (error.code !== 'overlap')
     return t(`cycles.error.${error.code}`, { cycle, date });

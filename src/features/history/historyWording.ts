@@ -13,10 +13,10 @@ import {
 
 export const COMPARISON_MEASURES = [
   'outcome',
-  'eggs',
-  'transferred',
   'peakE2',
   'lining',
+  'eggs',
+  'transferred',
   'medications',
   'cost',
 ] as const;

@@ -9,6 +9,7 @@ import {
 } from '../../features/cycles/cycleWording';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { formatCycleName } from '../../features/visits/visitWording';
 import type { LocalDate } from '../../shared/dates/localDate';
 import {
   CARD_GAP,
@@ -68,7 +69,7 @@ export const CycleCard = memo(({ item, today }: CycleCardProps): ReactNode => {
         <IconButton
           icon={Pencil}
           label={t('cycles.editNamed', {
-            cycle: t('vocabulary.cycleName', { number: cycle.number }),
+            cycle: formatCycleName(t, cycle),
           })}
           onPress={() =>
             navigation.navigate('CycleForm', { cycleId: cycle.id })

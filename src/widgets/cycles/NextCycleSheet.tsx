@@ -6,6 +6,7 @@ import { useCycleSubmission } from '../../features/cycles/useCycleSubmission';
 import { useCycleAction } from '../../features/cycles/useCycleAction';
 import { useCycleStart } from '../../features/cycles/useCycleStart';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { formatCycleName } from '../../features/visits/visitWording';
 import { shiftDate } from '../../shared/dates/localDate';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
@@ -45,7 +46,6 @@ const NextCycleForm = ({
         onStarted(next.id);
     },
   );
-  const previousName = t('vocabulary.cycleName', { number: previous.number });
 
   return (
     <>
@@ -55,16 +55,19 @@ const NextCycleForm = ({
         startDateError={errors.startDate}
       />
       <Divider />
-      <CardSection>
-        <AppText role="heading" weight="medium">
-          {errors.startDate === undefined
-            ? t('cycles.next.previousEnds', {
-                cycle: previousName,
-                date: formatDate(shiftDate(next.startDate, -1), 'dayMonth'),
-              })
-            : previousName}
-        </AppText>
-      </CardSection>
+      {errors.startDate === undefined && (
+        <CardSection>
+          <AppText role="heading" weight="medium">
+            {t('cycles.next.previousEnds', {
+              cycle: formatCycleName(t, previous),
+              date: formatDate(shiftDate(next.startDate, -1), 'dayMonth'),
+            })}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t('cycles.next.moveHint')}
+          </AppText>
+        </CardSection>
+      )}
       <OutcomeField
         isEnded
         value={previousOutcome}

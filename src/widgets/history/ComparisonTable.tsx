@@ -9,6 +9,7 @@ import {
 } from '../../features/history/historyWording';
 import type { CycleSummary } from '../../features/history/treatmentHistory';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { formatCycleName } from '../../features/visits/visitWording';
 import { CARD_PADDING } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -38,7 +39,11 @@ export const ComparisonTable = ({
 
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>
-      <View role="table" aria-label={t('history.comparison')}>
+      <View
+        role="table"
+        aria-label={t('history.comparison')}
+        style={styles.table}
+      >
         <View role="row" style={styles.row}>
           {columns.map(({ cycle, title }) => (
             <View key={cycle.id} role="columnheader" style={cellStyle}>
@@ -48,7 +53,10 @@ export const ComparisonTable = ({
                 }
               >
                 <AppText variant="label" weight="bold" color="accentText">
-                  {title}
+                  {formatCycleName(t, cycle)}
+                </AppText>
+                <AppText variant="label" weight="medium">
+                  {t(`vocabulary.treatmentType.${cycle.treatmentType}`)}
                 </AppText>
                 <AppText variant="caption" color="muted">
                   {formatCycleDates(formatter, cycle, today)}
@@ -83,10 +91,11 @@ export const ComparisonTable = ({
 };
 
 const useStyles = createStyleHook(colors => ({
-  content: { paddingHorizontal: CARD_PADDING },
+  content: { flexGrow: 1, paddingHorizontal: CARD_PADDING },
+  table: { flexGrow: 1 },
   row: { flexDirection: 'row', gap: 12 },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.well },
   // Part of a third column stays visible, which shows that the table scrolls.
-  cell: { width: 148, paddingVertical: 8 },
+  cell: { flexGrow: 1, width: 148, paddingVertical: 8 },
   wideCell: { width: 250 },
 }));

@@ -10,12 +10,12 @@ import { Hero } from '../../shared/ui/Hero';
 import { IconButton } from '../../shared/ui/IconButton';
 import { useStackedLayout } from '../../shared/ui/viewPlatform';
 
-/** The height that the panel needs to show a step without scrolling. The hero takes the rest. */
-const PANEL_HEIGHT = 680;
+/** The height of the tallest step plus the hero's padding. The brand area takes the rest of the window. */
+const RESERVED_HEIGHT = 640;
 
 type OnboardingLayoutProps = {
   onBack?: () => void;
-  /** Follows `children` directly, so a double tap on one step's button misses the next step's. */
+  /** The buttons below `children`. They stay in view when `children` scroll. */
   actions: ReactNode;
   children: ReactNode;
 };
@@ -30,7 +30,7 @@ export const OnboardingLayout = ({
   const insets = useSafeAreaInsets();
   const isCompact = useStackedLayout();
   const spareHeight =
-    useWindowDimensions().height - insets.top - insets.bottom - PANEL_HEIGHT;
+    useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   return (
     <View style={styles.screen}>
       <Hero curved={false}>
@@ -65,16 +65,14 @@ export const OnboardingLayout = ({
           )}
         </View>
       </Hero>
-      <View style={styles.panel}>
+      <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + 8 },
-          ]}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
         >
           {children}
-          <View style={styles.actions}>{actions}</View>
         </ScrollView>
+        <View style={styles.actions}>{actions}</View>
       </View>
     </View>
   );
@@ -92,6 +90,7 @@ const useStyles = createStyleHook(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  scrollView: { flexGrow: 0 },
   content: { paddingTop: 12 },
   actions: { paddingHorizontal: CARD_PADDING, paddingTop: 12 },
 }));

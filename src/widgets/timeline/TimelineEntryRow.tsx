@@ -23,7 +23,8 @@ import { useStackedLayout } from '../../shared/ui/viewPlatform';
 import { TimelineTags } from './TimelineTags';
 
 /** Results and notes can be 10,000 characters long; the visit form shows them whole. */
-const MAX_DETAIL_LINES = 4;
+const MAX_RESULT_LINES = 4;
+const MAX_NOTE_LINES = 2;
 
 type DayLabelProps = { day: number; date: LocalDate; isToday: boolean };
 
@@ -46,27 +47,46 @@ const DayLabel = ({ day, date, isToday }: DayLabelProps): ReactNode => {
   );
 };
 
+type DetailLineProps = {
+  text: string;
+  color?: 'ink' | 'muted';
+  numberOfLines?: number;
+};
+
+const DetailLine = ({
+  text,
+  color = 'muted',
+  numberOfLines,
+}: DetailLineProps): ReactNode =>
+  text !== '' && (
+    <AppText variant="caption" color={color} numberOfLines={numberOfLines}>
+      {text}
+    </AppText>
+  );
+
 type VisitDetailsProps = { visit: TimelineVisit };
 
 const VisitDetails = ({ visit }: VisitDetailsProps): ReactNode => {
   const formatter = useFormatter();
-  const details = [
-    joinParts(...visit.procedures.map(formatter.formatProcedure)),
-    visit.results,
-    visit.follicleResults,
-    formatPrescriptions(formatter, visit.prescriptions),
-    visit.note,
-  ];
-  return details.filter(Boolean).map((text, index) => (
-    <AppText
-      key={index}
-      variant="caption"
-      color="muted"
-      numberOfLines={MAX_DETAIL_LINES}
-    >
-      {text}
-    </AppText>
-  ));
+  return (
+    <>
+      <DetailLine
+        text={joinParts(...visit.procedures.map(formatter.formatProcedure))}
+      />
+      <DetailLine
+        text={visit.results}
+        color="ink"
+        numberOfLines={MAX_RESULT_LINES}
+      />
+      <DetailLine
+        text={visit.follicleResults}
+        color="ink"
+        numberOfLines={MAX_RESULT_LINES}
+      />
+      <DetailLine text={formatPrescriptions(formatter, visit.prescriptions)} />
+      <DetailLine text={visit.note} numberOfLines={MAX_NOTE_LINES} />
+    </>
+  );
 };
 
 type TimelineEntryRowProps = {
