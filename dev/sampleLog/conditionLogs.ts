@@ -1,3 +1,4 @@
+import type { STANDARD_SYMPTOMS } from '../../src/domain/condition/symptoms';
 import {
   listDates,
   shiftDate,
@@ -5,7 +6,13 @@ import {
 } from '../../src/shared/dates/localDate';
 import type { CycleContext } from './context';
 
-const SYMPTOMS = ['bloating', 'tired', 'headache'];
+const SYMPTOMS: (typeof STANDARD_SYMPTOMS)[number][] = [
+  'bloating',
+  'tired',
+  'headache',
+  'cramps',
+  'poorSleep',
+];
 const FOLLICULAR_DAY_COUNT = 14;
 
 /** Logs most days of the cycle, and leaves today for the user. */
