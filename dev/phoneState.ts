@@ -6,6 +6,7 @@ type PhoneState = {
   allowNotifications: boolean;
   messengerInstalled: boolean;
   failWrites: boolean;
+  failScheduling: boolean;
   cancelSaveDialog: boolean;
   largeText: boolean;
   sharedMessages: SharedMessage[];
@@ -27,6 +28,7 @@ let phoneState: PhoneState = {
   allowNotifications: true,
   messengerInstalled: true,
   failWrites: false,
+  failScheduling: false,
   cancelSaveDialog: false,
   largeText: false,
   sharedMessages: [],

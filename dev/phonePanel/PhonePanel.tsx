@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { resetPermission } from '../standIns/notifications';
 import { DeliveredReminders } from './DeliveredReminders';
 import { LockControls } from './LockControls';
 import { PhoneSwitch } from './PhoneSwitch';
@@ -14,6 +15,8 @@ export const PhonePanel = (): ReactNode => (
     <PhoneSwitch name="failWrites" label="Fail writes" />
     <PhoneSwitch name="largeText" label="Large text" />
     <PhoneSwitch name="cancelSaveDialog" label="Dismiss the file dialog" />
+    <PhoneSwitch name="failScheduling" label="Fail scheduling" />
+    <button onClick={resetPermission}>Reset permission</button>
     <nav aria-label="Logs">
       <a href="./">Stored log</a>
       <a href="?demo=typical">Typical sample</a>

@@ -28,14 +28,22 @@ export const previewNotifications = createNotifeeStandIn({
   },
 });
 
-const applyPermissionSwitch = (): void => {
-  previewNotifications.settings.permission = getPhoneState().allowNotifications
-    ? 'granted'
-    : 'denied';
+const { settings } = previewNotifications;
+
+const applySwitches = (): void => {
+  const { allowNotifications, failScheduling } = getPhoneState();
+  settings.shouldFailScheduling = failScheduling;
+  if (allowNotifications) settings.permission = 'granted';
+  else if (settings.permission === 'granted') settings.permission = 'denied';
 };
 
-applyPermissionSwitch();
-subscribeToPhoneState(applyPermissionSwitch);
+settings.answerPrompt = () => {
+  updatePhoneState({ allowNotifications: true });
+  return 'granted';
+};
+
+applySwitches();
+subscribeToPhoneState(applySwitches);
 setInterval(previewNotifications.deliverDue, DELIVERY_INTERVAL_MS);
 // Browsers throttle timers in hidden tabs, so due reminders ring before the app re-plans on its return.
 previewLifecycle.subscribe(previewNotifications.deliverDue);
@@ -43,5 +51,12 @@ previewLifecycle.subscribe(previewNotifications.deliverDue);
 /** Every reminder that is due by the new time rings. */
 export const setClockOffset = (clockOffsetMs: number): void => {
   updatePhoneState({ clockOffsetMs });
+  previewLifecycle.emitState('active');
+};
+
+/** Returns to the state of a new install, in which the system has not asked yet. */
+export const resetPermission = (): void => {
+  settings.permission = 'notRequested';
+  updatePhoneState({ allowNotifications: false });
   previewLifecycle.emitState('active');
 };

@@ -55,7 +55,7 @@ export const createNotifeeStandIn = ({
   /** The system's state, which tests change directly. */
   const settings = {
     permission: 'granted' as 'granted' | 'denied' | 'notRequested',
-    promptAnswer: 'granted' as 'granted' | 'denied',
+    answerPrompt: (): 'granted' | 'denied' => 'granted',
     hasExactAlarms: true,
     getInexactDelayMs: () => 0,
     blockedChannelIds: [] as string[],
@@ -117,7 +117,7 @@ export const createNotifeeStandIn = ({
       }) as NotificationSettings,
     requestPermission: () => {
       if (settings.permission === 'notRequested')
-        settings.permission = settings.promptAnswer;
+        settings.permission = settings.answerPrompt();
       return notifee.getNotificationSettings();
     },
     openNotificationSettings: async channelId => {
