@@ -45,7 +45,7 @@ export const ComparisonTable = ({
         style={styles.table}
       >
         <View role="row" style={styles.row}>
-          {columns.map(({ cycle, title }) => (
+          {columns.map(({ cycle }) => (
             <View key={cycle.id} role="columnheader" style={cellStyle}>
               <Touchable
                 onPress={() =>
