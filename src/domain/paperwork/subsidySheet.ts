@@ -1,10 +1,10 @@
-import { group } from 'd3-array';
 import type { DateRange, LocalDate } from '../../shared/dates/localDate';
 import { getDateExtent } from '../costs/period';
 import { calculateTotals, sumAmounts, type CostTotals } from '../costs/totals';
 import type { Expense } from '../records/money';
 import type { Visit } from '../records/visit';
 import { isPlannedVisit } from '../visits/plannedVisit';
+import { groupByPayee } from './groupByPayee';
 
 export type SubsidySheet = {
   /** The first to the last attended visit or, without visits, eligible expense. */
@@ -31,10 +31,9 @@ export const buildSubsidySheet = (
       getDateExtent(visitDates) ??
       getDateExtent(eligibleExpenses.map(({ date }) => date)),
     visitDates,
-    payees: Array.from(
-      group(eligibleExpenses, ({ payee }) => payee),
-      ([payee, rows]) => ({ payee, totals: calculateTotals(rows) }),
-    ).sort((first, second) => second.totals.total - first.totals.total),
+    payees: groupByPayee(eligibleExpenses)
+      .map(({ payee, rows }) => ({ payee, totals: calculateTotals(rows) }))
+      .sort((first, second) => second.totals.total - first.totals.total),
     totals,
     ineligibleTotal: sumAmounts(expenses) - totals.total,
   };

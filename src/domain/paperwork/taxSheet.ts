@@ -1,8 +1,8 @@
-import { group } from 'd3-array';
 import { sumReimbursed, type ReimbursedExpense } from '../costs/allocation';
 import { sumAmounts } from '../costs/totals';
 import { PEOPLE, type Person } from '../records/fields';
 import type { ExpenseCategory } from '../records/money';
+import { groupByPayee } from './groupByPayee';
 import { isTaxIncluded } from './taxInclusion';
 
 /** The included expenses of one person at one payee. */
@@ -24,19 +24,16 @@ export type TaxSheet = {
 const listTaxGroups = (
   expenses: readonly ReimbursedExpense[],
   patient: Person,
-): TaxGroup[] => {
-  const expensesByPayee = group(
-    expenses.filter(expense => expense.patient === patient),
-    expense => expense.payee,
-  );
-  return Array.from(expensesByPayee, ([payee, rows]) => ({
-    patient,
-    payee,
-    categories: [...new Set(rows.map(row => row.category))],
-    amount: sumAmounts(rows),
-    reimbursed: sumReimbursed(rows),
-  })).sort((first, second) => second.amount - first.amount);
-};
+): TaxGroup[] =>
+  groupByPayee(expenses.filter(expense => expense.patient === patient))
+    .map(({ payee, rows }) => ({
+      patient,
+      payee,
+      categories: [...new Set(rows.map(row => row.category))],
+      amount: sumAmounts(rows),
+      reimbursed: sumReimbursed(rows),
+    }))
+    .sort((first, second) => second.amount - first.amount);
 
 export const buildTaxSheet = (
   expenses: readonly ReimbursedExpense[],

@@ -36,23 +36,23 @@ export const createReimbursementFormSchema = (
       { path: ['coversTo'] },
     );
 
-/** The initial form values of a new payment that covers `period`. */
+/** The covered dates default to those of `period`, also for a stored payment that covers a cycle. */
 export const createReimbursementValues = (
-  id: string,
-  period: CostPeriod,
-  today: LocalDate,
+  stored: Reimbursement | null,
+  { id, period, today }: { id: string; period: CostPeriod; today: LocalDate },
 ): WithAmountText<Reimbursement> => {
   const { from, to } = getPeriodRange(period, today);
   return {
     id,
     date: today,
-    amount: '',
     kind: 'subsidy',
     recipient: 'me',
     cycleId: period.kind === 'cycle' ? period.cycle.id : null,
-    coversFrom: from,
-    coversTo: to,
     note: '',
+    ...stored,
+    amount: stored ? String(stored.amount) : '',
+    coversFrom: stored?.coversFrom ?? from,
+    coversTo: stored?.coversTo ?? to,
   };
 };
 

@@ -81,9 +81,7 @@ export const ReimbursementForm = ({
   const { createId } = useServices();
   const today = useToday();
   const [defaultValues] = useState(() =>
-    stored
-      ? { ...stored, amount: String(stored.amount) }
-      : createReimbursementValues(createId(), period, today),
+    createReimbursementValues(stored, { id: createId(), period, today }),
   );
   const form = useForm({
     mode: 'onChange',

@@ -9,64 +9,68 @@ import { PEOPLE } from '../../domain/records/fields';
 import type { CostReport } from '../../features/costs/costReport';
 import { formatBalance } from '../../features/costs/costWording';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { AppText } from '../../shared/ui/AppText';
 import { Card, CardSection, Divider } from '../../shared/ui/Card';
-import { Column, Columns } from '../../shared/ui/layout';
+import { Column, Columns, SpacedRow } from '../../shared/ui/layout';
 import { ListRow } from '../../shared/ui/ListRow';
 import { StatTile } from '../../shared/ui/StatTile';
 import { OutstandingRow } from './OutstandingRow';
 
 type SettlementCardProps = { report: CostReport };
 
-/** Omitted when it would only repeat the all-time line. */
-const PeriodBalanceRow = ({
+const PeriodShares = ({
   report: { expenses, totals, received, settlement },
 }: SettlementCardProps): ReactNode => {
   const formatter = useFormatter();
-  const { t } = formatter;
+  const { t, formatMoney, formatPerson } = formatter;
   const balance = calculateBalance(totals.paid);
   const isStillDue = !isAffectedByRepayment(expenses, settlement);
-  if (
-    expenses.length === 0 ||
-    (isStillDue && balance === settlement.outstanding)
-  )
-    return null;
+  const equalsOutstanding = isStillDue && balance === settlement.outstanding;
   return (
-    <>
-      <ListRow
-        label={t(
-          received > 0
-            ? 'costs.settlement.beforeReceived'
-            : 'costs.settlement.period',
-        )}
-        title={formatBalance(
-          formatter,
-          balance,
-          isStillDue ? 'owes' : 'overpaid',
-        )}
-      />
-      <Divider />
-    </>
+    <CardSection style={styles.shares}>
+      <Columns>
+        {PEOPLE.map(person => (
+          <Column key={person}>
+            <StatTile
+              label={formatPerson(person)}
+              value={formatMoney(totals.paid[person])}
+            />
+          </Column>
+        ))}
+      </Columns>
+      {!equalsOutstanding && (
+        <SpacedRow>
+          <AppText variant="caption" color="muted">
+            {t(
+              received > 0
+                ? 'costs.settlement.beforeReceived'
+                : 'costs.settlement.period',
+            )}
+          </AppText>
+          <AppText variant="label">
+            {formatBalance(
+              formatter,
+              balance,
+              isStillDue ? 'owes' : 'overpaid',
+            )}
+          </AppText>
+        </SpacedRow>
+      )}
+    </CardSection>
   );
 };
 
 export const SettlementCard = ({ report }: SettlementCardProps): ReactNode => {
-  const { t, formatMoney, formatPerson } = useFormatter();
+  const { t } = useFormatter();
   const navigation = useNavigation();
   return (
     <Card unpadded role="region" aria-label={t('costs.settlement.title')}>
-      <CardSection style={styles.tiles}>
-        <Columns>
-          {PEOPLE.map(person => (
-            <Column key={person}>
-              <StatTile
-                label={formatPerson(person)}
-                value={formatMoney(report.totals.paid[person])}
-              />
-            </Column>
-          ))}
-        </Columns>
-      </CardSection>
-      <PeriodBalanceRow report={report} />
+      {report.expenses.length > 0 && (
+        <>
+          <PeriodShares report={report} />
+          <Divider />
+        </>
+      )}
       <OutstandingRow outstanding={report.settlement.outstanding} />
       <Divider />
       <ListRow
@@ -79,6 +83,4 @@ export const SettlementCard = ({ report }: SettlementCardProps): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({
-  tiles: { paddingTop: 12, paddingBottom: 2 },
-});
+const styles = StyleSheet.create({ shares: { paddingVertical: 12, gap: 10 } });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileText from 'lucide-react-native/icons/file-text';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
@@ -14,8 +15,10 @@ import { readExpenseFile } from '../../features/paperwork/expenseFile';
 import { useSaveFile } from '../../features/paperwork/useSaveFile';
 import { Button } from '../../shared/ui/Button';
 import { Divider } from '../../shared/ui/Card';
+import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
+import { useStackedLayout } from '../../shared/ui/viewPlatform';
 
 type PaperworkMenuProps = { report: CostReport };
 
@@ -27,6 +30,7 @@ export const PaperworkMenu = ({
   const navigation = useNavigation();
   const today = useToday();
   const saveFile = useSaveFile();
+  const isTextLarge = useStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const closeAndRun = (command: () => void) => (): void => {
     setIsOpen(false);
@@ -34,12 +38,20 @@ export const PaperworkMenu = ({
   };
   return (
     <>
-      <Button
-        variant="link"
-        label={t('paperwork.title')}
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
+      {isTextLarge ? (
+        <IconButton
+          icon={FileText}
+          label={t('paperwork.title')}
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <Button
+          variant="link"
+          label={t('paperwork.title')}
+          style={styles.button}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet
         unpadded
         title={t('paperwork.title')}

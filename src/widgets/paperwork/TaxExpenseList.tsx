@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, useRecyclingState } from '@shopify/flash-list';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -27,6 +27,17 @@ const TaxExpenseRow = memo(({ expense }: TaxExpenseRowProps): ReactNode => {
   const runSetIncluded = useAction(setTaxIncluded);
   const { id, date, amount, payee, category, patient } = expense;
   const label = joinParts(formatDate(date, 'dayMonth'), formatMoney(amount));
+  // The box changes at once, before the year has been read again.
+  const isIncluded = isTaxIncluded(expense);
+  const [isChecked, setIsChecked] = useRecyclingState(isIncluded, [
+    id,
+    isIncluded,
+  ]);
+  const changeInclusion = async (taxIncluded: boolean): Promise<void> => {
+    setIsChecked(taxIncluded);
+    const { succeeded } = await runSetIncluded({ id, taxIncluded });
+    if (!succeeded) setIsChecked(isIncluded);
+  };
   return (
     <View style={styles.row}>
       <CheckboxField
@@ -36,8 +47,8 @@ const TaxExpenseRow = memo(({ expense }: TaxExpenseRowProps): ReactNode => {
           t(`vocabulary.category.${category}`),
           formatPerson(patient),
         )}
-        value={isTaxIncluded(expense)}
-        onChange={taxIncluded => runSetIncluded({ id, taxIncluded })}
+        value={isChecked}
+        onChange={changeInclusion}
         style={styles.checkbox}
       />
       <IconButton
