@@ -29,7 +29,11 @@ const createPendingDose = (
   status: 'pending',
   takenAt: null,
   loggedAt: null,
-  snoozedUntil: log?.snoozedUntil ?? null,
+  // A snooze must not ring before a dose that has since been moved to a later time.
+  snoozedUntil:
+    log?.snoozedUntil && log.snoozedUntil > scheduledDose.scheduledAt
+      ? log.snoozedUntil
+      : null,
 });
 
 const compareDoses = (first: Dose, second: Dose): number =>

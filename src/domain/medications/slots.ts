@@ -20,25 +20,34 @@ export const listSlots = ({
 }: Regimen): { id: string; time: LocalTime }[] =>
   times.map((time, index) => ({ id: slotIds[index]!, time }));
 
-/** Best first: the same time, then logged slots, then the nearest time. */
+/** Lower is a stronger claim on the previous slot's id. */
+const getMatchRank = (slot: Slot, previous: PreviousSlot): number => {
+  const isSameTime = slot.time === previous.time;
+  if (isSameTime && previous.isLogged) return 0;
+  if (slot.id === previous.id) return 1;
+  if (isSameTime) return 2;
+  return previous.isLogged ? 3 : 4;
+};
+
+/** Best first: by rank, then by the nearest time. */
 const rankPairings = (
   slots: readonly Slot[],
   previousSlots: readonly PreviousSlot[],
 ): { index: number; id: string }[] =>
   slots
     .flatMap((slot, index) =>
-      previousSlots.map(({ id, time, isLogged }) => ({
+      previousSlots.map(previous => ({
         index,
-        id,
-        isLogged,
-        distance: Math.abs(toMinuteOfDay(time) - toMinuteOfDay(slot.time)),
+        id: previous.id,
+        rank: getMatchRank(slot, previous),
+        distance: Math.abs(
+          toMinuteOfDay(previous.time) - toMinuteOfDay(slot.time),
+        ),
       })),
     )
     .sort(
       (first, second) =>
-        Math.sign(first.distance) - Math.sign(second.distance) ||
-        Number(second.isLogged) - Number(first.isLogged) ||
-        first.distance - second.distance,
+        first.rank - second.rank || first.distance - second.distance,
     );
 
 const createSlotId = (usedIds: readonly (string | null)[]): string => {

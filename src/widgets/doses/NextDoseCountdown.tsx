@@ -18,7 +18,7 @@ import { SpacedRow } from '../../shared/ui/layout';
 
 export const NextDoseCountdown = (): ReactNode => {
   const formatter = useFormatter();
-  const { t } = formatter;
+  const { t, language } = formatter;
   const styles = useStyles();
   const now = useCurrentMinute();
   const { data: upcomingDoses = [] } = useUpcomingDoses();
@@ -41,7 +41,11 @@ export const NextDoseCountdown = (): ReactNode => {
           </AppText>
         ))}
       </View>
-      <AppText variant="title" color="onGradient">
+      {/* Full-width characters need smaller type to fit beside the name. */}
+      <AppText
+        variant={language === 'ja' ? 'heading' : 'title'}
+        color="onGradient"
+      >
         {formatCountdown(formatter, firstDose.scheduledAt, now)}
       </AppText>
     </SpacedRow>

@@ -87,15 +87,6 @@ export const ChangeDoseForm = ({
           inputMode="decimal"
           suffix={formatUnit(regimen.unit, regimen.dose)}
         />
-        <ChoiceChips
-          label={t('medications.change.shortcuts')}
-          options={[today, shiftDate(today, 1)].map(date => ({
-            value: date,
-            label: formatRelativeDate(formatter, date, today),
-          }))}
-          value={dateField.value}
-          onChange={dateField.onChange}
-        />
       </CardSection>
       <DateTimeField
         mode="date"
@@ -108,6 +99,17 @@ export const ChangeDoseForm = ({
         }
         onChange={dateField.onChange}
       />
+      <CardSection>
+        <ChoiceChips
+          label={t('medications.change.shortcuts')}
+          options={[today, shiftDate(today, 1)].map(date => ({
+            value: date,
+            label: formatRelativeDate(formatter, date, today),
+          }))}
+          value={dateField.value}
+          onChange={dateField.onChange}
+        />
+      </CardSection>
       {replacedChanges.length > 0 && (
         <CardSection>
           <Notice
