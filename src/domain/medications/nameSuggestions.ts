@@ -48,9 +48,14 @@ export const suggestMedicationNames = (
   const query = normalizeSearchText(text.trim());
   const findQueryIndex = ({ name }: NameSuggestion): number =>
     normalizeSearchText(name).indexOf(query);
+  // One character occurs inside most names, so it matches only at the start.
+  const isMatch = (candidate: NameSuggestion): boolean =>
+    query.length > 1
+      ? findQueryIndex(candidate) >= 0
+      : findQueryIndex(candidate) === 0;
   const listMatches = (candidates: readonly NameSuggestion[]) =>
     candidates
-      .filter(candidate => findQueryIndex(candidate) >= 0)
+      .filter(isMatch)
       .sort((first, second) => findQueryIndex(first) - findQueryIndex(second));
 
   const catalog = CATALOG.map(([en, ja, route, unit]) => ({

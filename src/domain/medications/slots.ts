@@ -65,7 +65,7 @@ export const assignSlotIds = (
   previousSlots: readonly PreviousSlot[],
 ): Pick<Regimen, 'times' | 'slotIds'> => {
   const sortedSlots = sortSlots(slots);
-  const inheritedIds = sortedSlots.map(({ id }) => id);
+  const inheritedIds = sortedSlots.map((): string | null => null);
   for (const { index, id } of rankPairings(sortedSlots, previousSlots)) {
     if (!inheritedIds.includes(id)) inheritedIds[index] ??= id;
   }

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useHighlightedDoseId } from '../../features/doses/useHighlightedDoseId';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { useRunningMedications } from '../../features/medications/useMedications';
-import { Button } from '../../shared/ui/Button';
 import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingAddButton,
@@ -14,6 +11,7 @@ import { QueryContent } from '../../shared/ui/QueryContent';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollContent } from '../../shared/ui/screen/ScrollContent';
 import { CurrentDoseCards } from '../../widgets/doses/CurrentDoseCards';
+import { DoseHistoryButton } from '../../widgets/doses/DoseHistoryButton';
 import { HighlightedDoseCard } from '../../widgets/doses/HighlightedDoseCard';
 import { NoDosesCard } from '../../widgets/doses/NoDosesCard';
 import { NoMedicationsCard } from '../../widgets/medications/NoMedicationsCard';
@@ -32,15 +30,7 @@ export const MedsScreen = (): ReactNode => {
     <Screen
       isTab
       title={t('common.tabs.Meds')}
-      headerActions={
-        <Button
-          variant="link"
-          icon={History}
-          label={t('doses.history.title')}
-          style={styles.historyButton}
-          onPress={() => navigation.navigate('DoseHistory')}
-        />
-      }
+      headerActions={<DoseHistoryButton />}
     >
       {/* The key resets the scroll position, which brings a newly highlighted dose into view. */}
       <ScrollContent
@@ -70,7 +60,3 @@ export const MedsScreen = (): ReactNode => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  historyButton: { flexShrink: 1, maxWidth: '60%', marginRight: 12 },
-});
