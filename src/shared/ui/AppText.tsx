@@ -39,6 +39,7 @@ export const AppText = ({
           textAlign: align,
           includeFontPadding: false,
           flexShrink: 1,
+          minWidth: 0,
         },
         style,
       ]}
