@@ -4,6 +4,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../../shared/dates/localDate';
+import { getCycleRange } from '../cycles/cycleDay';
 import type { Cycle } from '../records/cycle';
 
 export type CalendarUnit = 'month' | 'year' | 'fiscalYear';
@@ -53,18 +54,11 @@ export const isInPeriod = (
     ? record.cycleId === period.cycle.id
     : isDateInRange(period.range, record.date);
 
-/** An open cycle runs to `today`, or to its start date if that is later. */
 export const getPeriodRange = (
   period: CostPeriod,
   today: LocalDate,
-): DateRange => {
-  if (period.kind !== 'cycle') return period.range;
-  const { startDate, endDate } = period.cycle;
-  return {
-    from: startDate,
-    to: endDate ?? (today > startDate ? today : startDate),
-  };
-};
+): DateRange =>
+  period.kind === 'cycle' ? getCycleRange(period.cycle, today) : period.range;
 
 /** The earliest to the latest of `dates`; null when there are none. */
 export const getDateExtent = (

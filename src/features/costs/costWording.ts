@@ -2,6 +2,7 @@ import type { CostPeriod } from '../../domain/costs/period';
 import { getDebtor, getOtherPerson } from '../../domain/costs/settlement';
 import { PEOPLE, type Person } from '../../domain/records/fields';
 import type { Coverage } from '../../domain/records/money';
+import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import type { Option } from '../../shared/ui/option';
 import type { Formatter } from '../localisation/formatter';
 import type { CostReport, ListedExpense } from './costReport';
@@ -86,15 +87,6 @@ export const formatAmountLine = (
   amount: number,
 ): string => t('costs.share.line', { label, value: formatMoney(amount) });
 
-/** Separates the non-empty paragraphs with blank lines. */
-export const joinParagraphs = (
-  paragraphs: readonly (readonly string[])[],
-): string =>
-  paragraphs
-    .filter(lines => lines.length > 0)
-    .map(lines => lines.join('\n'))
-    .join('\n\n');
-
 export const buildTotalsText = (
   formatter: Formatter,
   { period, totals, received, settlement }: CostReport,
@@ -103,16 +95,13 @@ export const buildTotalsText = (
   const { outstanding } = settlement;
   const formatLine = (label: string, amount: number): string =>
     formatAmountLine(formatter, label, amount);
-  const netLines = [
-    formatLine(t('costs.received'), received),
-    formatLine(t('costs.net'), totals.total - received),
-  ];
   return joinParagraphs([
     [
       t('costs.share.title', { period: formatPeriodTitle(formatter, period) }),
       formatLine(t('costs.total'), totals.total),
       formatLine(t('costs.subsidyEligible'), totals.eligible),
-      ...(received > 0 ? netLines : []),
+      received > 0 && formatLine(t('costs.received'), received),
+      received > 0 && formatLine(t('costs.net'), totals.total - received),
     ],
     totals.byCategory.map(({ key, amount }) =>
       formatLine(t(`vocabulary.category.${key}`), amount),

@@ -7,12 +7,9 @@ import {
 import type { Cycle } from '../../domain/records/cycle';
 import type { Tables } from '../../services/storage/repository';
 import type { DateRange, LocalDate } from '../../shared/dates/localDate';
+import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { useToday } from '../clock/useClock';
-import {
-  formatAmountLine,
-  formatCoverage,
-  joinParagraphs,
-} from '../costs/costWording';
+import { formatAmountLine, formatCoverage } from '../costs/costWording';
 import { readCyclesNewestFirst } from '../costs/readCyclesNewestFirst';
 import { useStoredQuery } from '../data/useStoredQuery';
 import type { Formatter } from '../localisation/formatter';

@@ -1,4 +1,4 @@
-import { greatest } from 'd3-array';
+import { greatest, groups } from 'd3-array';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -62,19 +62,32 @@ const MonthColumn = ({
 
 type MonthlyChartProps = { months: readonly Subtotal<LocalDate>[] };
 
-/** A bar for each month, twelve to a row. The caption names the tallest bar, which gives the scale. */
+/** More than twelve months get a row for each year. The caption names the tallest bar, which gives the scale. */
 export const MonthlyChart = ({ months }: MonthlyChartProps): ReactNode => {
   const { t, formatDate, formatMoney } = useFormatter();
   const styles = useStyles();
   const peak = greatest(months, ({ amount }: Subtotal<LocalDate>) => amount);
   if (peak === undefined || months.length < 2) return null;
+  const isMultiYear = months.length > MONTHS_PER_YEAR;
+  const rows = groups(months, ({ key }) =>
+    isMultiYear ? formatDate(key, 'year') : '',
+  );
   return (
     <CardSection>
-      <View style={styles.columns}>
-        {months.map((month, index) => (
-          <MonthColumn key={index} month={month} maxAmount={peak.amount} />
-        ))}
-      </View>
+      {rows.map(([year, rowMonths]) => (
+        <View key={year}>
+          {isMultiYear && (
+            <AppText variant="caption" color="muted" align="center">
+              {year}
+            </AppText>
+          )}
+          <View style={styles.columns}>
+            {rowMonths.map((month, index) => (
+              <MonthColumn key={index} month={month} maxAmount={peak.amount} />
+            ))}
+          </View>
+        </View>
+      ))}
       <AppText variant="caption" color="muted" align="center">
         {t('costs.highestMonth', {
           month: formatDate(peak.key, 'monthYear'),
@@ -86,18 +99,8 @@ export const MonthlyChart = ({ months }: MonthlyChartProps): ReactNode => {
 };
 
 const useStyles = createStyleHook(colors => ({
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: 8,
-  },
-  // Rounded down, so that rounding in layout never wraps the twelfth column.
-  column: {
-    width: `${Math.floor(1000 / MONTHS_PER_YEAR) / 10}%`,
-    alignItems: 'center',
-    gap: 2,
-  },
+  columns: { flexDirection: 'row', justifyContent: 'center' },
+  column: { width: `${100 / MONTHS_PER_YEAR}%`, alignItems: 'center', gap: 2 },
   track: {
     width: 14,
     height: TRACK_HEIGHT,

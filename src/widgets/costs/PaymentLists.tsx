@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CostPeriod } from '../../domain/costs/period';
 import type { Repayment } from '../../domain/records/money';
@@ -11,6 +11,7 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card, CardSection } from '../../shared/ui/Card';
+import { useItemSheet } from '../../shared/ui/overlays/useItemSheet';
 import { PaymentRow } from './PaymentRow';
 import { RepaymentSheet } from './RepaymentSheet';
 
@@ -51,14 +52,13 @@ export const RepaymentList = ({
   history: { repayments, outstanding },
 }: RepaymentListProps): ReactNode => {
   const formatter = useFormatter();
-  const [sheet, setSheet] = useState<{ isOpen: boolean; stored?: Repayment }>({
-    isOpen: false,
-  });
+  const { item, isOpen, openSheet, closeSheet } =
+    useItemSheet<Repayment | null>();
   return (
     <>
       <PaymentCard
         recordKind="repayment"
-        onAdd={() => setSheet({ isOpen: true })}
+        onAdd={() => openSheet(null)}
         rows={repayments.map(repayment => (
           <PaymentRow
             key={repayment.id}
@@ -66,14 +66,15 @@ export const RepaymentList = ({
             payment={repayment}
             title={formatTransfer(formatter, repayment.payer)}
             detail={repayment.note}
-            onPress={() => setSheet({ isOpen: true, stored: repayment })}
+            onPress={() => openSheet(repayment)}
           />
         ))}
       />
       <RepaymentSheet
-        {...sheet}
+        isOpen={isOpen}
+        stored={item}
         outstanding={outstanding}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        onClose={closeSheet}
       />
     </>
   );

@@ -28,7 +28,7 @@ import { AmountField, ChipsField, PaymentDateField } from './formFields';
 
 type RepaymentTarget = {
   /** The repayment to edit. Without it, the form suggests repaying `outstanding` in full. */
-  stored?: Repayment;
+  stored?: Repayment | null;
   outstanding: number;
 };
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { getPeriodRange } from '../../domain/costs/period';
+import { getCycleRange } from '../../domain/cycles/cycleDay';
 import type { Cycle } from '../../domain/records/cycle';
 import { useToday } from '../../features/clock/useClock';
 import { useFormatter } from '../../features/localisation/useFormatter';
@@ -58,9 +58,7 @@ const CycleChooser = ({
           <CheckboxField
             key={cycle.id}
             label={formatCycleTitle(cycle)}
-            description={formatDateRange(
-              getPeriodRange({ kind: 'cycle', cycle }, today),
-            )}
+            description={formatDateRange(getCycleRange(cycle, today))}
             value={cycleIds.includes(cycle.id)}
             onChange={isSelected => toggleCycle(cycle.id, isSelected)}
           />
