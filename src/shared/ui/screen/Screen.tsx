@@ -65,5 +65,5 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
   },
   tabHeader: { paddingLeft: CARD_PADDING },
-  title: { flexGrow: 1, minWidth: 0 },
+  title: { flexGrow: 1 },
 }));
