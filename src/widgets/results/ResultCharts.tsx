@@ -19,7 +19,7 @@ import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Chart, ChartLegend } from '../../shared/ui/charts/Chart';
 import { ChartHeader } from '../../shared/ui/charts/ChartHeader';
-import { WrapRow } from '../../shared/ui/layout';
+import { SpacedRow } from '../../shared/ui/layout';
 
 type TrendChartProps = {
   cycle: Cycle;
@@ -42,7 +42,7 @@ export const TrendChart = ({
   return (
     <View style={styles.section}>
       <ChartHeader title={name} unit={getReadingUnit(latestReading)}>
-        <WrapRow>
+        <SpacedRow>
           <AppText variant="caption" color="muted">
             {t('vocabulary.cycleDay', {
               day: getCycleDay(cycle, latestReading.date),
@@ -51,7 +51,7 @@ export const TrendChart = ({
           <AppText variant="heading">
             {formatReadingNumbers(latestReading)}
           </AppText>
-        </WrapRow>
+        </SpacedRow>
       </ChartHeader>
       {readings.length > 1 && (
         <Chart

@@ -110,9 +110,8 @@ export const DataTable = ({
   columns,
   ...tableProps
 }: DataTableProps): ReactNode => {
-  const maxColumnCount = useStackedLayout() ? 1 : MAX_COLUMN_COUNT;
-  const sectionCount = Math.ceil(columns.length / maxColumnCount);
-  const columnsPerSection = Math.ceil(columns.length / sectionCount);
+  const columnsPerSection = useStackedLayout() ? 1 : MAX_COLUMN_COUNT;
+  const sectionCount = Math.ceil(columns.length / columnsPerSection);
   return range(sectionCount).map(index => (
     <TableSection
       key={index}
