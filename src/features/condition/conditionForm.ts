@@ -9,7 +9,7 @@ import {
   type ConditionLog,
 } from '../../domain/records/conditionLog';
 import { shortTextSchema } from '../../domain/records/fields';
-import { normalizeSearchText } from '../../shared/text/normalizeSearchText';
+import { addTypedOption } from '../../shared/text/addTypedOption';
 import { createOptionalNumberInputSchema } from '../../shared/validation/schemas';
 import { formatSymptom } from './formatCondition';
 
@@ -39,7 +39,6 @@ export const createConditionFormValues = (
   typedSymptom: '',
 });
 
-/** Returns `symptoms` plus `typedSymptom`. Text that names an existing option selects that option. */
 export const includeTypedSymptom = (
   t: TFunction,
   {
@@ -47,16 +46,8 @@ export const includeTypedSymptom = (
     typedSymptom,
   }: Pick<ConditionFormValues, 'symptoms' | 'typedSymptom'>,
   customSymptoms: readonly string[],
-): string[] => {
-  const name = typedSymptom.trim();
-  if (name === '') return symptoms;
-  const existingOption = listSymptomOptions([
-    ...customSymptoms,
-    ...symptoms,
-  ]).find(
-    option =>
-      normalizeSearchText(formatSymptom(t, option)) ===
-      normalizeSearchText(name),
-  );
-  return [...new Set([...symptoms, existingOption ?? name])];
-};
+): string[] =>
+  addTypedOption(symptoms, typedSymptom, {
+    options: listSymptomOptions(customSymptoms),
+    formatOption: symptom => formatSymptom(t, symptom),
+  });
