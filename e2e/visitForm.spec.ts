@@ -273,6 +273,19 @@ test('switching off an invalid schedule enables Save', async ({
   await expect(getButton(app, 'Save')).toBeEnabled();
 });
 
+test('clearing every field of a prescription enables Save', async ({
+  page,
+  app,
+}) => {
+  await openNewVisit(page);
+  await tapButton(app, 'Prescribed medications');
+  await getField(app, 'Dose').fill('1');
+  await tapButton(app, 'Save');
+  await expect(getButton(app, 'Save')).toBeDisabled();
+  await getField(app, 'Dose').clear();
+  await expect(getButton(app, 'Save')).toBeEnabled();
+});
+
 test('a new visit on the day of an appointment offers to fill in that appointment', async ({
   page,
   app,

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import { createScheduleDraft } from '../../../features/medications/scheduleDraft';
 import { useRunningMedications } from '../../../features/medications/useMedications';
 import { useVisitForm } from '../../../features/visits/VisitFormContext';
+import { isBlankPrescription } from '../../../features/visits/visitFormValues';
 import { normalizeSearchText } from '../../../shared/text/normalizeSearchText';
 import { CardSection } from '../../../shared/ui/Card';
 import { FormTextField } from '../../../shared/ui/fields/FormTextField';
@@ -54,6 +55,13 @@ export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
     name: `${path}.schedule`,
     rules: { deps: [`${path}.dose`] },
   });
+  const isBlank = row !== undefined && isBlankPrescription(row);
+
+  useEffect(() => {
+    // A blank row is valid, so clearing its last field must also clear the name's error.
+    if (isBlank) form.trigger(`${path}.name`);
+  }, [form, isBlank, path]);
+
   // A removed row is notified before it unmounts.
   if (row === undefined) return null;
 
