@@ -2,10 +2,14 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState, type ReactNode } from 'react';
 import type { CycleSummary } from '../../features/history/treatmentHistory';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { ComparisonTable } from './ComparisonTable';
+
+/** Cells align across columns, so the table cannot be virtualized. It grows by pages instead. */
+const COLUMNS_PER_PAGE = 20;
 
 const FILTERS = ['all', 'retrievals', 'transfers'] as const;
 
@@ -27,6 +31,7 @@ export const CycleComparison = ({
 }: CycleComparisonProps): ReactNode => {
   const { t } = useFormatter();
   const [filter, setFilter] = useState<ComparisonFilter>('all');
+  const [columnCount, setColumnCount] = useState(COLUMNS_PER_PAGE);
   const matchingSummaries = summaries.filter(FILTER_PREDICATES[filter]);
   return (
     <>
@@ -41,7 +46,10 @@ export const CycleComparison = ({
       />
       <Card unpadded caption={t('history.comparison')}>
         {matchingSummaries.length > 0 ? (
-          <ComparisonTable key={filter} summaries={matchingSummaries} />
+          <ComparisonTable
+            key={filter}
+            summaries={matchingSummaries.slice(0, columnCount)}
+          />
         ) : (
           <EmptyState
             icon={Columns3}
@@ -50,6 +58,13 @@ export const CycleComparison = ({
           />
         )}
       </Card>
+      {matchingSummaries.length > columnCount && (
+        <Button
+          variant="link"
+          label={t('history.addEarlier')}
+          onPress={() => setColumnCount(columnCount + COLUMNS_PER_PAGE)}
+        />
+      )}
     </>
   );
 };
