@@ -149,3 +149,42 @@ test("a cycle's Doses tab shows each course with its total", async ({
   await expect(getText(app, '300 IU taken')).toBeVisible();
   await expect(getText(app, 'DAY 3–7 · 150 IU')).toBeVisible();
 });
+
+const getHighlightedDose = app =>
+  app.getByRole('group', { name: 'From your reminder' });
+
+const tapReminderAfterMidnight = async (page, phone) => {
+  await openWithMedication(page, '2027-04-20T22:50', { times: ['23:00'] });
+  await getButton(phone, 'Fire').waitFor();
+  await page.clock.fastForward('01:20:00');
+  await phone
+    .getByRole('region', { name: 'Delivered' })
+    .getByRole('button')
+    .first()
+    .click();
+};
+
+test("the 23:00 reminder tapped at 00:10 highlights yesterday's dose", async ({
+  page,
+  app,
+  phone,
+}) => {
+  await tapReminderAfterMidnight(page, phone);
+  await tapButton(
+    getHighlightedDose(app),
+    'Taken: Gonal-f 150 IU, Yesterday 23:00',
+  );
+  await expect(
+    getHighlightedDose(app).getByLabel(/^Taken at 21 Apr/),
+  ).toBeVisible();
+  await expect(getButton(app, 'Taken: Gonal-f 150 IU, 23:00')).toBeVisible();
+});
+
+test('leaving Meds clears the highlight', async ({ page, app, phone }) => {
+  await tapReminderAfterMidnight(page, phone);
+  await expect(getHighlightedDose(app)).toBeInViewport();
+  await selectTab(app, 'Costs');
+  await selectTab(app, 'Meds');
+  await expect(app.getByRole('heading', { name: 'Last night' })).toBeVisible();
+  await expect(getHighlightedDose(app)).toBeHidden();
+});

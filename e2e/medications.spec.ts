@@ -69,6 +69,21 @@ test('a one-off for tomorrow offers no dose today', async ({ page, app }) => {
   await expect(getTakenButtons(app)).toHaveCount(0);
 });
 
+test('a one-off whose time has passed is saved only after a confirmation', async ({
+  page,
+  app,
+}) => {
+  await openFilledForm(page, app);
+  await selectChip(app, 'Once');
+  await getField(app, 'Time').fill('00:30');
+  await tapButton(app, 'Save');
+  await expect(app.getByRole('alertdialog')).toContainText(
+    'No reminder will ring',
+  );
+  await tapButton(app, 'Save anyway');
+  await expect(getText(app, '1 tablet · Once at 00:30')).toBeVisible();
+});
+
 for (const [frequency, fields, message] of [
   [
     'Daily',

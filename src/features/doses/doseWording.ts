@@ -39,7 +39,7 @@ export const formatDoseTitle = (
   { medication, dose, unit }: Dose,
 ): string => `${medication.name} ${formatDose(dose, unit)}`;
 
-/** The time, preceded by the date if the dose was taken on another day than `dueDate`. */
+/** The time, below the date if the dose was taken on another day than `dueDate`. */
 export const formatTakenTime = (
   { formatDate }: LanguageFormatter,
   takenAt: string,
@@ -47,7 +47,7 @@ export const formatTakenTime = (
 ): string => {
   const date = toLocalDate(new Date(takenAt));
   const time = toLocalTime(new Date(takenAt));
-  return date === dueDate ? time : `${formatDate(date, 'dayMonth')} ${time}`;
+  return date === dueDate ? time : `${formatDate(date, 'dayMonth')}\n${time}`;
 };
 
 /** "in 2 h 10 min", "Now" or "5 min ago". Minutes are omitted beyond a day. */

@@ -22,7 +22,7 @@ export const formatWeekday = (
 ): string => formatDate(shiftDate(REFERENCE_SUNDAY, weekdayIndex), 'weekday');
 
 /** "Every 2 days at 08:00, 20:00" */
-export const formatRecurrence = (
+const formatRecurrence = (
   formatter: LanguageFormatter,
   regimen: Pick<Regimen, 'frequency' | 'intervalDays' | 'weekdays' | 'times'>,
 ): string => {

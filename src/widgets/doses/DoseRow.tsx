@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Dose } from '../../domain/doses/doses';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { CONTROL_HEIGHT } from '../../shared/theme/metrics';
@@ -7,6 +7,8 @@ import { AppText } from '../../shared/ui/AppText';
 import { TimelineRow } from '../../shared/ui/TimelineRow';
 import { useStackedLayout } from '../../shared/ui/viewPlatform';
 import { MedicationBadge } from '../medications/MedicationBadge';
+
+const MIN_WIDTH_FOR_BADGE = 360;
 
 type DoseRowProps = {
   dose: Dose;
@@ -24,6 +26,7 @@ export const DoseRow = ({
 }: DoseRowProps): ReactNode => {
   const { formatDose } = useFormatter();
   const isStacked = useStackedLayout();
+  const { width } = useWindowDimensions();
   return (
     <TimelineRow
       leading={<AppText color="muted">{dose.time}</AppText>}
@@ -31,7 +34,7 @@ export const DoseRow = ({
       onPress={onPress}
     >
       <View style={styles.content}>
-        {hasBadge && !isStacked && (
+        {hasBadge && !isStacked && width >= MIN_WIDTH_FOR_BADGE && (
           <MedicationBadge route={dose.medication.route} />
         )}
         <View style={isStacked ? styles.stackedText : styles.text}>

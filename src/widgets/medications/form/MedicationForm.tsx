@@ -4,6 +4,10 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
+  getOneOffInstant,
+  type Schedule,
+} from '../../../domain/medications/createMedication';
+import {
   findRevisionError,
   type MedicationWithLogs,
 } from '../../../domain/medications/reviseMedication';
@@ -15,11 +19,13 @@ import {
   medicationFormSchema,
   type MedicationFormValues,
 } from '../../../features/medications/medicationForm';
+import { formatSchedule } from '../../../features/medications/scheduleWording';
 import { requestReminderOptIn } from '../../../features/reminders/reminderSlice';
 import { useServices } from '../../../services/ServicesContext';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { SwitchField } from '../../../shared/ui/fields/SwitchField';
 import { Notice } from '../../../shared/ui/Notice';
+import { useDialog } from '../../../shared/ui/overlays/useDialog';
 import { FormContent } from '../../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../../shared/ui/screen/useUnsavedChangesGuard';
 import { ScheduleEditor } from '../ScheduleEditor';
@@ -40,8 +46,10 @@ export const MedicationForm = ({
   stored,
   notice,
 }: MedicationFormProps): ReactNode => {
-  const { t } = useFormatter();
-  const { createId } = useServices();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { clock, createId } = useServices();
+  const { requestConfirmation } = useDialog();
   const dispatch = useDispatch();
   const today = useToday();
   const runSave = useAction(saveMedication);
@@ -60,7 +68,26 @@ export const MedicationForm = ({
   const revisionError =
     stored && findRevisionError(stored, { frequency, startDate }, today);
 
+  // A one-off in the past is usually a wrong date, such as today's for "tonight at 00:30".
+  const confirmSchedule = async (schedule: Schedule): Promise<boolean> => {
+    const onceAt = getOneOffInstant(schedule);
+    const isNewlyInPast =
+      onceAt !== null &&
+      onceAt !== stored?.medication.onceAt &&
+      new Date(onceAt) < clock.getNow();
+    if (!isNewlyInPast) return true;
+    return requestConfirmation({
+      title: t('medications.pastOneOff.title'),
+      message: t('medications.pastOneOff.message', {
+        schedule: formatSchedule(formatter, schedule),
+      }),
+      confirmLabel: t('medications.pastOneOff.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+  };
+
   const submitForm = form.handleSubmit(async values => {
+    if (!(await confirmSchedule(values.schedule))) return;
     const isDoseUnchanged =
       form.getValues('dose') === form.formState.defaultValues?.dose;
     const outcome = await runSave({ ...values, id, isDoseUnchanged });
