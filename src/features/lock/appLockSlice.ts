@@ -24,6 +24,7 @@ export const appLockSlice = createSlice({
   name: 'appLock',
   initialState,
   reducers: {
+    resetAppLock: () => initialState,
     recordAuthentication: (
       state,
       { payload: timestamp }: PayloadAction<number>,
@@ -52,5 +53,5 @@ export const appLockSlice = createSlice({
   },
 });
 
-export const { recordAuthentication, recordLifecycleChange } =
+export const { recordAuthentication, recordLifecycleChange, resetAppLock } =
   appLockSlice.actions;

@@ -5,7 +5,11 @@ import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../localisation/useFormatter';
 import { useSettings } from '../settings/useSettings';
 import { useUiState } from '../store/store';
-import { recordAuthentication, recordLifecycleChange } from './appLockSlice';
+import {
+  recordAuthentication,
+  recordLifecycleChange,
+  resetAppLock,
+} from './appLockSlice';
 
 export const useIsAppLocked = (): boolean => {
   const { lockEnabled } = useSettings();
@@ -16,14 +20,17 @@ export const useIsAppLocked = (): boolean => {
 export const useLockTimeout = (): void => {
   const { clock, lifecycle } = useServices();
   const dispatch = useDispatch();
-  useEffect(
-    () =>
-      lifecycle.subscribe(lifecycleState => {
-        const timestamp = clock.getNow().getTime();
-        dispatch(recordLifecycleChange({ lifecycleState, timestamp }));
-      }),
-    [clock, dispatch, lifecycle],
-  );
+  useEffect(() => {
+    const unsubscribe = lifecycle.subscribe(lifecycleState => {
+      const timestamp = clock.getNow().getTime();
+      dispatch(recordLifecycleChange({ lifecycleState, timestamp }));
+    });
+    return () => {
+      unsubscribe();
+      // On Android the store outlives a closed activity, and the next one is a launch.
+      dispatch(resetAppLock());
+    };
+  }, [clock, dispatch, lifecycle]);
 };
 
 /** Returns a function that shows the system prompt and unlocks the app unless the result is `failed`. */
