@@ -7,6 +7,12 @@ const TIME_SLICE_MS = 50;
 const yieldToRenderer = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve));
 
+const waitForPaint = async (): Promise<void> => {
+  await yieldToRenderer();
+  await new Promise(resolve => requestAnimationFrame(resolve));
+  await yieldToRenderer();
+};
+
 type Progress = {
   /** Null while no task is running. */
   fraction: number | null;
@@ -31,7 +37,9 @@ export const useProgress = (): Progress => {
       sliceDeadline = performance.now() + TIME_SLICE_MS;
     };
     try {
-      await reportProgress(0);
+      setFraction(0);
+      // The task's first step can occupy the thread for many frames.
+      await waitForPaint();
       await task(reportProgress);
     } finally {
       isRunning.current = false;
