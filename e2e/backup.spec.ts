@@ -21,6 +21,7 @@ import {
   submitBackupForm,
 } from './support/backup';
 import { expect, test } from './support/fixtures';
+import { getScheduledReminders } from './support/scheduledReminders';
 
 const records = {
   cycles: [buildCycle()],
@@ -30,18 +31,17 @@ const records = {
   ],
 };
 
-const getScheduledReminders = phone =>
-  phone
-    .getByRole('region', { name: 'Scheduled reminders' })
-    .getByRole('listitem');
-
-/** Reads the first screenful of a tab, below which its list is virtualized. */
+/** Returns the tab's accessibility tree once it has stopped changing. */
 const readTab = async (app, tabName) => {
   await selectTab(app, tabName);
-  await expect(app.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
-    0,
-  );
-  return (await app.ariaSnapshot()).split('\n').slice(0, 30);
+  let snapshot;
+  await expect(async () => {
+    const previousSnapshot = snapshot;
+    snapshot = await app.ariaSnapshot();
+    expect(snapshot).not.toContain('progressbar "Loading"');
+    expect(snapshot).toBe(previousSnapshot);
+  }).toPass({ intervals: [500] });
+  return snapshot;
 };
 
 test('the typical log has the same screens and reminders after backup, Delete all and restore', async ({
@@ -68,7 +68,7 @@ test('the typical log has the same screens and reminders after backup, Delete al
   await expect(getScheduledReminders(phone)).toHaveText(expectedReminders);
   await expect(app.getByRole('status')).toBeHidden();
   for (const [tabName, expected] of Object.entries(expectedTabs))
-    await expect.poll(() => readTab(app, tabName)).toEqual(expected);
+    expect(await readTab(app, tabName)).toBe(expected);
 });
 
 test('a backup shows its progress', async ({ page, app }) => {

@@ -1,7 +1,7 @@
 import { test as testAllowingErrors } from '@playwright/test';
 import { buildCycle } from '../test/support/records';
 import { getText, openApp, selectTab, tapButton } from './support/app';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 // React logs each error that a boundary catches, which would fail the usual fixture.
 testAllowingErrors(
@@ -22,3 +22,21 @@ testAllowingErrors(
     await expect(getText(page, 'DAY 11')).toBeVisible();
   },
 );
+
+test('a database that will not open is reported and left unchanged', async ({
+  page,
+  app,
+}) => {
+  const readStorage = () => page.evaluate(() => ({ ...localStorage }));
+  await openApp(page, { records: { cycles: [buildCycle()] } });
+  // This key holds the database's first page, which starts with the file header.
+  await page.evaluate(key => {
+    localStorage[key] = `FFFF${localStorage[key].slice(4)}`;
+  }, 'kvvfs-local-1');
+  const expectedStorage = await readStorage();
+
+  await page.reload();
+  await tapButton(app, 'Retry');
+  await expect(getText(app, 'Could not open your records')).toBeVisible();
+  expect(await readStorage()).toEqual(expectedStorage);
+});

@@ -14,6 +14,7 @@ import {
 import { confirmDeleteAll } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { getScheduledReminders } from './support/scheduledReminders';
 
 const records = {
   cycles: [buildCycle()],
@@ -33,11 +34,6 @@ const saveTextSetting = async (app, label, text) => {
   await (await openTextSheet(app, label)).fill(text);
   await tapButton(app, 'Save');
 };
-
-const getScheduledReminders = phone =>
-  phone
-    .getByRole('region', { name: 'Scheduled reminders' })
-    .getByRole('listitem');
 
 test.beforeEach(async ({ page, app }) => {
   await openApp(page, { records });

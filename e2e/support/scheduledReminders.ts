@@ -1,0 +1,4 @@
+export const getScheduledReminders = phone =>
+  phone
+    .getByRole('region', { name: 'Scheduled reminders' })
+    .getByRole('listitem');
