@@ -154,7 +154,7 @@ test.describe('restoring', () => {
     await tapButton(app, 'Open backup');
     await expect(
       app.getByRole('row', {
-        name: 'Medications, In the backup 2, On this phone 2',
+        name: 'Meds, In the backup 2, On this phone 2',
       }),
     ).toBeVisible();
   });

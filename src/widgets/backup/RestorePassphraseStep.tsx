@@ -30,10 +30,11 @@ export const RestorePassphraseStep = ({
   const { loadCryptography } = useServices();
   const { fraction, runTask } = useProgress();
   const passphrase = useRef('');
-  const [fieldError, setFieldError] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   const openFile = async (): Promise<void> => {
-    if (passphrase.current === '') return setFieldError('required');
+    if (passphrase.current === '')
+      return setErrorMessage(t('backup.restore.passphraseMessage'));
     Keyboard.dismiss();
     await runTask(async onProgress => {
       const backup = await openBackupFile(file, {
@@ -42,7 +43,7 @@ export const RestorePassphraseStep = ({
         onProgress,
       });
       onOpened(backup);
-    }).catch((error: unknown) => setFieldError(formatRestoreError(t, error)));
+    }).catch((error: unknown) => setErrorMessage(formatRestoreError(t, error)));
   };
 
   return (
@@ -55,7 +56,8 @@ export const RestorePassphraseStep = ({
       )}
       <FormContent
         submitLabel={t('backup.restore.open')}
-        submitDisabled={fieldError !== undefined || fraction !== null}
+        submitDisabled={errorMessage !== undefined || fraction !== null}
+        submitError={errorMessage}
         onSubmit={openFile}
       >
         <EmptyState
@@ -68,11 +70,10 @@ export const RestorePassphraseStep = ({
             <TextField
               {...inputProps}
               label={t('backup.passphrase')}
-              error={fieldError}
               returnKeyType="go"
               onChangeText={text => {
                 passphrase.current = text;
-                setFieldError(undefined);
+                setErrorMessage(undefined);
               }}
               onSubmitEditing={openFile}
             />

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Medication } from '../../domain/records/medication';
+import { useToday } from '../../features/clock/useClock';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { formatCourseProgress } from '../../features/medications/courseWording';
+import { formatCurrentRegimen } from '../../features/medications/scheduleWording';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
@@ -18,7 +21,17 @@ export const RunningMedicationsCard = ({
   stoppedIds,
   onStoppedIdsChange,
 }: RunningMedicationsCardProps): ReactNode => {
-  const { t, formatDose } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
+
+  const setContinued = (id: string, isContinued: boolean): void =>
+    onStoppedIdsChange(
+      isContinued
+        ? stoppedIds.filter(stoppedId => stoppedId !== id)
+        : [...stoppedIds, id],
+    );
+
   return (
     <Card>
       <AppText role="heading" weight="medium">
@@ -27,19 +40,16 @@ export const RunningMedicationsCard = ({
       <AppText variant="label" color="muted">
         {t('backup.restore.medicationsMessage')}
       </AppText>
-      {medications.map(({ id, name, dose, unit, times }) => (
+      {medications.map(medication => (
         <CheckboxField
-          key={id}
-          label={name}
-          description={joinParts(formatDose(dose, unit), times.join(', '))}
-          value={!stoppedIds.includes(id)}
-          onChange={isContinued =>
-            onStoppedIdsChange(
-              isContinued
-                ? stoppedIds.filter(stoppedId => stoppedId !== id)
-                : [...stoppedIds, id],
-            )
-          }
+          key={medication.id}
+          label={medication.name}
+          description={joinParts(
+            formatCurrentRegimen(formatter, medication, today),
+            formatCourseProgress(formatter, medication, today),
+          )}
+          value={!stoppedIds.includes(medication.id)}
+          onChange={isContinued => setContinued(medication.id, isContinued)}
         />
       ))}
       <Notice message={t('backup.restore.laterDoses')} />
