@@ -54,6 +54,7 @@ const buildBundle = platform => {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
