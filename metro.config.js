@@ -1,3 +1,16 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+// @hookform/resolvers requires react-hook-form's CommonJS build while the app
+// imports its ES build, which would put the library in the bundle twice.
+const resolveRequest = (context, moduleName, platform) =>
+  context.resolveRequest(
+    moduleName === 'react-hook-form'
+      ? { ...context, isESMImport: true }
+      : context,
+    moduleName,
+    platform,
+  );
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { resolveRequest },
+});
