@@ -1,5 +1,6 @@
 import { resolveLanguage } from '../src/features/localisation/i18n';
 import { generateSampleLog } from './sampleLog/generateSampleLog';
+import { previewClock } from './standIns/clock';
 import {
   openPreviewStorage,
   seedStorage,
@@ -22,7 +23,12 @@ const openSampleStorage = async (
   const language = resolveLanguage('system', navigator.languages);
   await seedStorage(
     storage,
-    generateSampleLog({ now: new Date(), seed, monthCount, language }),
+    generateSampleLog({
+      now: previewClock.getNow(),
+      seed,
+      monthCount,
+      language,
+    }),
   );
   return storage;
 };
