@@ -5,10 +5,13 @@ import { z } from 'zod/v3';
 import type { ActionOutcome } from '../../features/data/useAction';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { Button } from '../../shared/ui/Button';
+import { CardSection } from '../../shared/ui/Card';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { ListRow } from '../../shared/ui/ListRow';
-import { Sheet } from '../../shared/ui/overlays/Sheet';
-import { useDiscardConfirmation } from '../../shared/ui/overlays/useDiscardConfirmation';
+import {
+  FormSheet,
+  type SheetFormProps,
+} from '../../shared/ui/overlays/FormSheet';
 
 type TextSettingRowProps = {
   label: string;
@@ -21,10 +24,7 @@ type TextSettingRowProps = {
   onSave: (text: string) => Promise<ActionOutcome<void>>;
 };
 
-type TextSettingFormProps = TextSettingRowProps & {
-  onDirtyChange: (isDirty: boolean) => void;
-  onSaved: () => void;
-};
+type TextSettingFormProps = TextSettingRowProps & SheetFormProps;
 
 const TextSettingForm = ({
   label,
@@ -33,7 +33,7 @@ const TextSettingForm = ({
   schema,
   onSave,
   onDirtyChange,
-  onSaved,
+  onDone,
 }: TextSettingFormProps): ReactNode => {
   const { t } = useFormatter();
   const form = useForm({
@@ -45,11 +45,11 @@ const TextSettingForm = ({
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = form.handleSubmit(async ({ text }) => {
-    if ((await onSave(text)).succeeded) onSaved();
+    if ((await onSave(text)).succeeded) onDone();
   });
 
   return (
-    <>
+    <CardSection>
       <FormTextField
         form={form}
         name="text"
@@ -66,21 +66,14 @@ const TextSettingForm = ({
         disabled={errors.text !== undefined}
         onPress={submitForm}
       />
-    </>
+    </CardSection>
   );
 };
 
 /** A row whose text is edited in a sheet. */
 export const TextSettingRow = (props: TextSettingRowProps): ReactNode => {
   const { label, value, placeholder = '' } = props;
-  const confirmDiscard = useDiscardConfirmation();
   const [isOpen, setIsOpen] = useState(false);
-  const [isDirty, setIsDirty] = useState(false);
-
-  const closeSheet = (): void => setIsOpen(false);
-  const confirmClose = async (): Promise<void> => {
-    if (await confirmDiscard()) closeSheet();
-  };
 
   return (
     <>
@@ -90,18 +83,9 @@ export const TextSettingRow = (props: TextSettingRowProps): ReactNode => {
         titleColor={value ? 'ink' : 'muted'}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        title={label}
-        isOpen={isOpen}
-        onClose={closeSheet}
-        onCloseRequest={isDirty ? confirmClose : undefined}
-      >
-        <TextSettingForm
-          {...props}
-          onDirtyChange={setIsDirty}
-          onSaved={closeSheet}
-        />
-      </Sheet>
+      <FormSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {formProps => <TextSettingForm {...props} {...formProps} />}
+      </FormSheet>
     </>
   );
 };
