@@ -7,6 +7,7 @@ import { isPlannedVisit } from '../../domain/visits/plannedVisit';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { joinParts, type Formatter } from '../localisation/formatter';
+import { hasVisitDetails } from '../visits/visitShareText';
 import type { CycleDetail } from './cycleDetail';
 import { formatCycleDates, formatEggCounts } from './cycleWording';
 import {
@@ -17,6 +18,9 @@ import {
 } from './timelineWording';
 
 type ShareOptions = { today: LocalDate; includeDetails: boolean };
+
+export const hasCycleDetails = ({ cycle, visits }: CycleDetail): boolean =>
+  cycle.note !== '' || visits.some(hasVisitDetails);
 
 /** The total and the embryos precede the timeline, because a long text is cut at its end. */
 export const buildCycleShareText = (

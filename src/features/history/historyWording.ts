@@ -63,6 +63,12 @@ export const formatStoredEmbryo = (
   { entry, remainingCount }: StoredEmbryo,
 ): string => formatEmbryo({ ...entry, count: remainingCount });
 
+export const hasHistoryDetails = ({ summaries }: TreatmentHistory): boolean =>
+  summaries.some(
+    ({ peakE2Readings, latestLining }) =>
+      peakE2Readings.length > 0 || latestLining !== null,
+  );
+
 /** The totals come first and the oldest cycle last, because a long text is cut at its end. */
 export const buildHistoryShareText = (
   formatter: Formatter,

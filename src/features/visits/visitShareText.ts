@@ -16,7 +16,7 @@ export const hasVisitDetails = ({
   results,
   follicleResults,
   note,
-}: VisitInput): boolean =>
+}: Pick<Visit, 'results' | 'follicleResults' | 'note'>): boolean =>
   [results, follicleResults, note].some(text => text !== '');
 
 /** Embryos and the cost come before the lines of unbounded length, which truncation can cut. */

@@ -18,9 +18,9 @@ import { ScrollContent } from '../../shared/ui/screen/ScrollContent';
 import { CostViewControl } from '../../widgets/costs/CostViewControl';
 import { ExpenseList } from '../../widgets/costs/ExpenseList';
 import { SettlementCard } from '../../widgets/costs/SettlementCard';
-import { ShareTextButton } from '../../widgets/costs/ShareTextButton';
 import { TotalsCard } from '../../widgets/costs/TotalsCard';
 import { PaperworkMenu } from '../../widgets/paperwork/PaperworkMenu';
+import { ShareTextButton } from '../../widgets/sharing/ShareTextButton';
 
 export const CostsScreen = (): ReactNode => {
   const formatter = useFormatter();

@@ -10,9 +10,9 @@ import {
 import { QueryContent } from '../../shared/ui/QueryContent';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollContent } from '../../shared/ui/screen/ScrollContent';
-import { ShareTextButton } from '../../widgets/costs/ShareTextButton';
 import { SubsidyScopeCard } from '../../widgets/paperwork/SubsidyScopeCard';
 import { SubsidySummary } from '../../widgets/paperwork/SubsidySummary';
+import { ShareTextButton } from '../../widgets/sharing/ShareTextButton';
 
 export const SubsidySheetScreen = ({
   route,

@@ -1,4 +1,9 @@
 import type { ReactNode } from 'react';
+import { useToday } from '../../features/clock/useClock';
+import {
+  buildHistoryShareText,
+  hasHistoryDetails,
+} from '../../features/history/historyWording';
 import { useTreatmentHistory } from '../../features/history/treatmentHistory';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { QueryContent } from '../../shared/ui/QueryContent';
@@ -6,15 +11,30 @@ import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollContent } from '../../shared/ui/screen/ScrollContent';
 import { CycleComparison } from '../../widgets/history/CycleComparison';
 import { HistoryTotalsCard } from '../../widgets/history/HistoryTotalsCard';
-import { ShareHistoryButton } from '../../widgets/history/ShareHistoryButton';
+import { ShareTextButton } from '../../widgets/sharing/ShareTextButton';
 
 export const TreatmentHistoryScreen = (): ReactNode => {
-  const { t } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const today = useToday();
   const query = useTreatmentHistory();
   return (
     <Screen
       title={t('history.title')}
-      headerActions={query.data && <ShareHistoryButton history={query.data} />}
+      headerActions={
+        query.data && (
+          <ShareTextButton
+            label={t('history.share')}
+            hasDetails={hasHistoryDetails(query.data)}
+            buildText={includeDetails =>
+              buildHistoryShareText(formatter, query.data, {
+                today,
+                includeDetails,
+              })
+            }
+          />
+        )
+      }
     >
       <QueryContent query={query}>
         {history => (

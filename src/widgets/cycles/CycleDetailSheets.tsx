@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useToday } from '../../features/clock/useClock';
 import type { CycleDetail } from '../../features/cycles/cycleDetail';
-import { buildCycleShareText } from '../../features/cycles/cycleShareText';
+import {
+  buildCycleShareText,
+  hasCycleDetails,
+} from '../../features/cycles/cycleShareText';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { ShareSheet } from '../sharing/ShareSheet';
@@ -29,17 +32,14 @@ export const CycleDetailSheets = ({
   const { t } = formatter;
   const today = useToday();
   const navigation = useNavigation();
-  const { cycle, visits } = detail;
-  const hasDetails =
-    cycle.note !== '' ||
-    visits.some(visit => visit.results || visit.follicleResults || visit.note);
+  const { cycle } = detail;
 
   return (
     <>
       <ShareSheet
         isOpen={openSheet === 'share'}
         onClose={onClose}
-        hasDetails={hasDetails}
+        hasDetails={hasCycleDetails(detail)}
         buildText={includeDetails =>
           buildCycleShareText(formatter, detail, { today, includeDetails })
         }

@@ -20,13 +20,14 @@ import { Sheet } from '../../shared/ui/overlays/Sheet';
 /** A long preview scrolls within this fraction of the window, so that the buttons stay in view. */
 const PREVIEW_HEIGHT_FRACTION = 0.4;
 
-type ShareContentProps = {
-  onClose: () => void;
+export type ShareTextProps = {
   /** Whether the record has notes or results, which are shared only when switched on. */
-  hasDetails: boolean;
+  hasDetails?: boolean;
   /** Called only while the sheet is open. The result is truncated here. */
   buildText: (includeDetails: boolean) => string;
 };
+
+type ShareContentProps = ShareTextProps & { onClose: () => void };
 
 const ShareContent = ({
   onClose,

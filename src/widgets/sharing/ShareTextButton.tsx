@@ -1,22 +1,22 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../shared/ui/IconButton';
-import { ShareSheet } from '../sharing/ShareSheet';
+import { ShareSheet, type ShareTextProps } from './ShareSheet';
 
-type ShareTextButtonProps = { label: string; buildText: () => string };
+type ShareTextButtonProps = ShareTextProps & { label: string };
 
 export const ShareTextButton = ({
   label,
-  buildText,
+  ...textProps
 }: ShareTextButtonProps): ReactNode => {
   const [isOpen, setIsOpen] = useState(false);
+
   return (
     <>
       <IconButton icon={Share} label={label} onPress={() => setIsOpen(true)} />
       <ShareSheet
+        {...textProps}
         isOpen={isOpen}
-        hasDetails={false}
-        buildText={buildText}
         onClose={() => setIsOpen(false)}
       />
     </>
