@@ -1,10 +1,13 @@
+import type { TFunction } from 'i18next';
 import type { CycleError } from '../../domain/cycles/cycleValidation';
 import { EGG_STAGES, type EggSummary } from '../../domain/cycles/eggSummary';
 import type { RankedCycle } from '../../domain/cycles/treatmentOrdinals';
 import type { Cycle } from '../../domain/records/cycle';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { LanguageFormatter } from '../localisation/formatter';
-import { formatCycleName } from '../visits/visitWording';
+
+export const formatCycleName = (t: TFunction, { number }: Cycle): string =>
+  t('vocabulary.cycleName', { number });
 
 export const formatCycleDates = (
   { t, formatDate, formatDateRange }: LanguageFormatter,

@@ -38,13 +38,11 @@ export const formatEmbryoWithStatus = (
 
 /** "Prescribed: Gonal-f 150 IU, Clomid". Empty when there are none. */
 export const formatPrescriptions = (
-  { t, formatDose }: LanguageFormatter,
+  { t, formatMedication }: LanguageFormatter,
   prescriptions: readonly Prescription[],
 ): string => {
   const names = prescriptions
-    .map(({ name, dose, unit }) =>
-      dose === null ? name : `${name} ${formatDose(dose, unit)}`,
-    )
+    .map(formatMedication)
     .join(t('medications.listSeparator'));
   return names && t('cycles.timeline.prescribed', { names });
 };

@@ -35,9 +35,9 @@ export const formatDueTime = (
 
 /** "Gonal-f 225 IU" */
 export const formatDoseTitle = (
-  { formatDose }: LanguageFormatter,
+  { formatMedication }: LanguageFormatter,
   { medication, dose, unit }: Dose,
-): string => `${medication.name} ${formatDose(dose, unit)}`;
+): string => formatMedication({ name: medication.name, dose, unit });
 
 /** The time, below the date if the dose was taken on another day than `dueDate`. */
 export const formatTakenTime = (

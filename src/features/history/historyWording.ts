@@ -31,7 +31,7 @@ export const formatMeasures = (
   formatter: Formatter,
   summary: CycleSummary,
 ): Record<ComparisonMeasure, string[]> => {
-  const { t, formatDose, formatEmbryo, formatMoney } = formatter;
+  const { t, formatEmbryo, formatMedication, formatMoney } = formatter;
   return {
     outcome: [t(`vocabulary.outcome.${summary.cycle.outcome}`)],
     // Transfers have a measure of their own, which adds their grades.
@@ -41,8 +41,8 @@ export const formatMeasures = (
     lining: summary.latestLining
       ? [formatReadingValue(summary.latestLining)]
       : [],
-    medications: summary.takenTotals.map(
-      ({ name, total, unit }) => `${name} ${formatDose(total, unit)}`,
+    medications: summary.takenTotals.map(({ name, total, unit }) =>
+      formatMedication({ name, dose: total, unit }),
     ),
     cost: summary.totalCost > 0 ? [formatMoney(summary.totalCost)] : [],
   };

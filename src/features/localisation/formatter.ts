@@ -5,6 +5,7 @@ import { STANDARD_UNITS } from '../../domain/records/medication';
 import {
   STANDARD_PROCEDURES,
   type EmbryoEntry,
+  type Prescription,
 } from '../../domain/records/visit';
 import {
   createDateFormat,
@@ -28,6 +29,10 @@ export type LanguageFormatter = DateFormat & {
   formatUnit: (unit: string, amount?: number) => string;
   /** "2 tablets" */
   formatDose: (amount: number, unit: string) => string;
+  /** "Gonal-f 150 IU", or the name alone when `dose` is null. */
+  formatMedication: (
+    medication: Pick<Prescription, 'name' | 'dose' | 'unit'>,
+  ) => string;
   formatProcedure: (procedure: string) => string;
   /** "Day-5 embryo 4AA × 2" */
   formatEmbryo: (
@@ -47,6 +52,12 @@ export const createLanguageFormatter = (
       : unit;
   };
 
+  const formatDose: LanguageFormatter['formatDose'] = (amount, unit) =>
+    t('vocabulary.dose', {
+      amount: formatNumber(amount),
+      unit: formatUnit(unit, amount),
+    }).trim();
+
   return {
     ...createDateFormat(language),
     t,
@@ -56,11 +67,9 @@ export const createLanguageFormatter = (
         t(`vocabulary.treatmentType.${treatmentType}`),
       ),
     formatUnit,
-    formatDose: (amount, unit) =>
-      t('vocabulary.dose', {
-        amount: formatNumber(amount),
-        unit: formatUnit(unit, amount),
-      }).trim(),
+    formatDose,
+    formatMedication: ({ name, dose, unit }) =>
+      dose === null ? name : `${name} ${formatDose(dose, unit)}`,
     formatProcedure: procedure => {
       const standardProcedure = STANDARD_PROCEDURES.find(
         key => key === procedure,

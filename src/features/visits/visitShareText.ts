@@ -24,8 +24,8 @@ export const buildVisitShareText = (
   {
     t,
     formatDate,
-    formatDose,
     formatEmbryo,
+    formatMedication,
     formatMoney,
     formatProcedure,
   }: Formatter,
@@ -82,9 +82,7 @@ export const buildVisitShareText = (
     ),
     formatLine(
       t('visits.share.medications'),
-      ...visit.prescriptions.map(({ name, dose, unit }) =>
-        dose === null ? name : `${name} ${formatDose(dose, unit)}`,
-      ),
+      ...visit.prescriptions.map(formatMedication),
     ),
   ];
   const detailLines = [

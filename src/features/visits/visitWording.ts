@@ -3,10 +3,8 @@ import { getCycleDay } from '../../domain/cycles/cycleDay';
 import type { Cycle } from '../../domain/records/cycle';
 import type { PlacementError } from '../../domain/visits/placement';
 import type { LocalDate } from '../../shared/dates/localDate';
+import { formatCycleName } from '../cycles/cycleWording';
 import { joinParts, type LanguageFormatter } from '../localisation/formatter';
-
-export const formatCycleName = (t: TFunction, { number }: Cycle): string =>
-  t('vocabulary.cycleName', { number });
 
 /** "Cycle 6 · DAY 10" */
 export const formatCycleAndDay = (

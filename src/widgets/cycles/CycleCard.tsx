@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { CycleListItem } from '../../features/cycles/cycleList';
 import {
   formatCycleDates,
+  formatCycleName,
   formatTreatmentOrdinal,
 } from '../../features/cycles/cycleWording';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { formatCycleName } from '../../features/visits/visitWording';
 import type { LocalDate } from '../../shared/dates/localDate';
 import {
   CARD_GAP,

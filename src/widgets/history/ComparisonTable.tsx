@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useToday } from '../../features/clock/useClock';
-import { formatCycleDates } from '../../features/cycles/cycleWording';
+import {
+  formatCycleDates,
+  formatCycleName,
+} from '../../features/cycles/cycleWording';
 import {
   COMPARISON_MEASURES,
   formatMeasures,
 } from '../../features/history/historyWording';
 import type { CycleSummary } from '../../features/history/treatmentHistory';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { formatCycleName } from '../../features/visits/visitWording';
 import { CARD_PADDING } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';

@@ -5,10 +5,10 @@ import type {
   CycleFixType,
   Placement,
 } from '../../domain/visits/placement';
+import { formatCycleName } from '../../features/cycles/cycleWording';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import {
   formatCycleAndDay,
-  formatCycleName,
   formatPlacementError,
 } from '../../features/visits/visitWording';
 import type { LocalDate } from '../../shared/dates/localDate';
