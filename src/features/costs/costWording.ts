@@ -85,7 +85,7 @@ export const formatAmountLine = (
   { t, formatMoney }: Formatter,
   label: string,
   amount: number,
-): string => t('costs.share.line', { label, value: formatMoney(amount) });
+): string => t('common.labelledValue', { label, value: formatMoney(amount) });
 
 export const buildTotalsText = (
   formatter: Formatter,

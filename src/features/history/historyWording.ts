@@ -81,7 +81,7 @@ export const buildHistoryShareText = (
   );
   const formatLine = (label: string, values: readonly string[]): string =>
     values.length > 0
-      ? t('history.line', {
+      ? t('common.labelledValue', {
           label,
           value: values.join(t('medications.listSeparator')),
         })

@@ -77,7 +77,7 @@ export const buildSubsidyText = (
   return joinParagraphs([
     [
       t('paperwork.subsidy.title'),
-      t('costs.share.line', {
+      t('common.labelledValue', {
         label: t('paperwork.subsidy.treatmentDates'),
         value: formatTreatmentDates(formatter, sheet),
       }),

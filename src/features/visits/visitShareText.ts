@@ -37,7 +37,7 @@ export const buildVisitShareText = (
     ...values: (string | false | null)[]
   ): string => {
     const value = values.filter(Boolean).join(t('visits.share.separator'));
-    return value && t('visits.share.line', { label, value });
+    return value && t('common.labelledValue', { label, value });
   };
   const formatDateTime = ({
     date,
