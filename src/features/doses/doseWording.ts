@@ -1,27 +1,14 @@
 import type { Dose } from '../../domain/doses/doses';
 import {
   MINUTE_MS,
-  shiftDate,
   toLocalDate,
   toLocalTime,
   type LocalDate,
 } from '../../shared/dates/localDate';
+import { formatRelativeDate } from '../localisation/formatRelativeDate';
 import type { LanguageFormatter } from '../localisation/formatter';
 
 const MINUTES_PER_DAY = 24 * 60;
-
-/** "Today", "Yesterday", "Tomorrow", or the date, with its year if that differs. */
-export const formatRelativeDate = (
-  { t, formatDate }: LanguageFormatter,
-  date: LocalDate,
-  today: LocalDate,
-): string => {
-  if (date === today) return t('doses.day.today');
-  if (date === shiftDate(today, -1)) return t('doses.day.yesterday');
-  if (date === shiftDate(today, 1)) return t('doses.day.tomorrow');
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isThisYear ? 'weekdayDayMonth' : 'full');
-};
 
 /** "21:00" today, and otherwise "Tomorrow 21:00". */
 export const formatDueTime = (

@@ -3,8 +3,9 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Visit } from '../../domain/records/visit';
+import { formatRelativeDate } from '../../features/localisation/formatRelativeDate';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { countDaysBetween, type LocalDate } from '../../shared/dates/localDate';
+import type { LocalDate } from '../../shared/dates/localDate';
 import { RADII } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -18,14 +19,12 @@ export const NextVisitLink = ({
   visit,
   today,
 }: NextVisitLinkProps): ReactNode => {
-  const { t, formatDate } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const navigation = useNavigation();
   const styles = useStyles();
   const isToday = visit.date === today;
-  const relativeDayNames = [t('home.today'), t('home.tomorrow')];
-  const dayName =
-    relativeDayNames[countDaysBetween(today, visit.date)] ??
-    formatDate(visit.date, 'weekdayDayMonth');
+  const dayName = formatRelativeDate(formatter, visit.date, today);
   return (
     <Touchable
       onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}

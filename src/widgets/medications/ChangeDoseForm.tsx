@@ -8,7 +8,7 @@ import {
 import type { Medication } from '../../domain/records/medication';
 import { useToday } from '../../features/clock/useClock';
 import { useAction } from '../../features/data/useAction';
-import { formatRelativeDate } from '../../features/doses/doseWording';
+import { formatRelativeDate } from '../../features/localisation/formatRelativeDate';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { formatPlannedChanges } from '../../features/medications/courseWording';
 import { saveDoseChange } from '../../features/medications/medicationActions';
