@@ -14,9 +14,9 @@ import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { Action } from '../data/action';
 import {
-  createPreferenceChanges,
-  readPreferences,
-} from '../settings/preferences';
+  createOptionRemovalAction,
+  prepareCustomOptionChanges,
+} from '../settings/customOptions';
 
 export const readConditionLog = async (
   { conditionLogs }: Tables<'conditionLogs'>,
@@ -50,36 +50,18 @@ export const saveConditionLog: Action<ConditionLog> = async (
 ) => {
   const log = conditionLogSchema.parse(input);
   const storedLog = await readConditionLog(repository, log.date);
-  const { customSymptoms } = await readPreferences(repository);
   // A symptom already on the stored day may have been removed from the list on purpose.
-  const knownSymptoms = listSymptomOptions([
-    ...customSymptoms,
-    ...storedLog.symptoms,
-  ]);
-  const newSymptoms = log.symptoms.filter(
-    symptom => !knownSymptoms.includes(symptom),
+  const preferenceChanges = await prepareCustomOptionChanges(
+    repository,
+    'customSymptoms',
+    log.symptoms,
+    listSymptomOptions(storedLog.symptoms),
   );
-  const preferenceChanges =
-    newSymptoms.length > 0
-      ? createPreferenceChanges({
-          customSymptoms: [...customSymptoms, ...newSymptoms],
-        })
-      : [];
   await repository.commit([createConditionChange(log), ...preferenceChanges]);
 };
 
 export const deleteConditionLog: Action<LocalDate> = ({ repository }, date) =>
   repository.conditionLogs.delete(date);
 
-/** Days that already have `symptom` keep it. */
-export const removeCustomSymptom: Action<string> = async (
-  { repository },
-  symptom,
-) => {
-  const { customSymptoms } = await readPreferences(repository);
-  await repository.commit(
-    createPreferenceChanges({
-      customSymptoms: customSymptoms.filter(name => name !== symptom),
-    }),
-  );
-};
+export const removeCustomSymptom: Action<string> =
+  createOptionRemovalAction('customSymptoms');

@@ -1,13 +1,13 @@
 import type { Change } from '../../domain/records/changes';
 import { STANDARD_PROCEDURES, type Visit } from '../../domain/records/visit';
 import type { Tables } from '../../services/storage/repository';
-import { normalizeSearchText } from '../../shared/text/normalizeSearchText';
+import { addTypedOption } from '../../shared/text/addTypedOption';
 import type { Action } from '../data/action';
 import type { LanguageFormatter } from '../localisation/formatter';
 import {
-  createPreferenceChanges,
-  readPreferences,
-} from '../settings/preferences';
+  createOptionRemovalAction,
+  prepareCustomOptionChanges,
+} from '../settings/customOptions';
 
 export type ProcedureCatalog = Pick<LanguageFormatter, 'formatProcedure'> & {
   customProcedures: readonly string[];
@@ -18,52 +18,22 @@ export const addTypedProcedure = (
   procedures: string[],
   text: string,
   { formatProcedure, customProcedures }: ProcedureCatalog,
-): string[] => {
-  const name = text.trim();
-  if (name === '') return procedures;
-  const existingProcedure = [
-    ...STANDARD_PROCEDURES,
-    ...customProcedures,
-    ...procedures,
-  ].find(
-    procedure =>
-      normalizeSearchText(formatProcedure(procedure)) ===
-      normalizeSearchText(name),
-  );
-  return [...new Set([...procedures, existingProcedure ?? name])];
-};
+): string[] =>
+  addTypedOption(procedures, text, {
+    options: [...STANDARD_PROCEDURES, ...customProcedures],
+    formatOption: formatProcedure,
+  });
 
 /** Adds the procedures that this save introduces to the list that later visits offer. */
-export const prepareCustomProcedureChanges = async (
+export const prepareCustomProcedureChanges = (
   tables: Tables<'preferences'>,
   visit: Visit,
   storedVisit: Visit | undefined,
-): Promise<Change[]> => {
-  const { customProcedures } = await readPreferences(tables);
-  const knownProcedures = new Set([
+): Promise<Change[]> =>
+  prepareCustomOptionChanges(tables, 'customProcedures', visit.procedures, [
     ...STANDARD_PROCEDURES,
-    ...customProcedures,
     ...(storedVisit?.procedures ?? []),
   ]);
-  const newProcedures = visit.procedures.filter(
-    procedure => !knownProcedures.has(procedure),
-  );
-  return newProcedures.length === 0
-    ? []
-    : createPreferenceChanges({
-        customProcedures: [...customProcedures, ...newProcedures],
-      });
-};
 
-/** Visits that have the procedure keep it. */
-export const removeCustomProcedure: Action<string> = async (
-  { repository },
-  procedure,
-) => {
-  const { customProcedures } = await readPreferences(repository);
-  await repository.commit(
-    createPreferenceChanges({
-      customProcedures: customProcedures.filter(name => name !== procedure),
-    }),
-  );
-};
+export const removeCustomProcedure: Action<string> =
+  createOptionRemovalAction('customProcedures');
