@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { createEmptyConditionLog } from '../../domain/condition/conditionRules';
@@ -19,8 +18,8 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { Card } from '../../shared/ui/Card';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
-import { ListRow } from '../../shared/ui/ListRow';
 import { useDialog } from '../../shared/ui/overlays/useDialog';
 import { FormContent } from '../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../shared/ui/screen/useUnsavedChangesGuard';
@@ -92,15 +91,10 @@ export const ConditionEditor = ({
         />
       </Card>
       {storedLog && (
-        <Card unpadded>
-          <ListRow
-            icon={Trash}
-            title={t('condition.deleteEntry')}
-            titleColor="danger"
-            trailing={null}
-            onPress={confirmDeletion}
-          />
-        </Card>
+        <DeleteCard
+          label={t('condition.deleteEntry')}
+          onPress={confirmDeletion}
+        />
       )}
     </FormContent>
   );

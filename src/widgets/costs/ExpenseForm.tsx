@@ -15,6 +15,7 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
 import { useShowToast } from '../../features/toasts/useShowToast';
 import { Card, CardSection, Divider } from '../../shared/ui/Card';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
 import { FormContent } from '../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../shared/ui/screen/useUnsavedChangesGuard';
@@ -23,7 +24,7 @@ import {
   DateAndCycleFields,
   OptionalExpenseFields,
 } from './ExpenseFields';
-import { AmountField, DeleteRow } from './formFields';
+import { AmountField } from './formFields';
 
 type ExpenseFormProps = { initialData: ExpenseFormData };
 
@@ -84,7 +85,7 @@ export const ExpenseForm = ({ initialData }: ExpenseFormProps): ReactNode => {
         <OptionalExpenseFields form={form} data={data} />
       </Card>
       {!data.isNew && (
-        <DeleteRow
+        <DeleteCard
           label={t('costs.expense.delete')}
           onPress={() => confirmDelete(data.values.id, closeForm)}
         />

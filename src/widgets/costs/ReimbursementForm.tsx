@@ -22,6 +22,7 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
 import { useServices } from '../../services/ServicesContext';
 import { Card, Divider } from '../../shared/ui/Card';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { FormContent } from '../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../shared/ui/screen/useUnsavedChangesGuard';
@@ -30,7 +31,6 @@ import {
   AmountField,
   ChipsField,
   CycleField,
-  DeleteRow,
   PaymentDateField,
 } from './formFields';
 
@@ -139,7 +139,7 @@ export const ReimbursementForm = ({
         <FormTextField form={form} name="note" label={t('common.note')} />
       </Card>
       {stored && (
-        <DeleteRow
+        <DeleteCard
           label={t('costs.reimbursement.delete')}
           onPress={() => confirmDelete(stored.id, closeForm)}
         />

@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import {
   Controller,
@@ -12,13 +11,12 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { AppText } from '../../shared/ui/AppText';
-import { Card, CardSection } from '../../shared/ui/Card';
+import { CardSection } from '../../shared/ui/Card';
 import { ChoiceChips } from '../../shared/ui/ChoiceChips';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SelectField } from '../../shared/ui/fields/SelectField';
 import type { TextFieldProps } from '../../shared/ui/fields/TextField';
-import { ListRow } from '../../shared/ui/ListRow';
 import type { ChoiceProps } from '../../shared/ui/option';
 
 type FormFieldProps<Values extends FieldValues, Output, Value> = {
@@ -128,20 +126,6 @@ export const ChipsField = <Values extends FieldValues, Output, Value>({
       )}
     />
   </CardSection>
-);
-
-type DeleteRowProps = { label: string; onPress: () => void };
-
-export const DeleteRow = ({ label, onPress }: DeleteRowProps): ReactNode => (
-  <Card unpadded>
-    <ListRow
-      icon={Trash2}
-      title={label}
-      titleColor="danger"
-      trailing={null}
-      onPress={onPress}
-    />
-  </Card>
 );
 
 const styles = StyleSheet.create({

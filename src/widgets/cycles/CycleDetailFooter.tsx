@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenCosts } from '../../features/costs/useOpenCosts';
@@ -7,6 +6,7 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { CARD_GAP } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { ListRow } from '../../shared/ui/ListRow';
 
 type CycleDetailFooterProps = { detail: CycleDetail; onDelete: () => void };
@@ -29,15 +29,7 @@ export const CycleDetailFooter = ({
           onPress={() => openCosts({ view: 'cycle', cycleId: cycle.id })}
         />
       </Card>
-      <Card unpadded>
-        <ListRow
-          icon={Trash}
-          title={t('cycles.delete.title')}
-          titleColor="danger"
-          trailing={null}
-          onPress={onDelete}
-        />
-      </Card>
+      <DeleteCard label={t('cycles.delete.title')} onPress={onDelete} />
     </View>
   );
 };

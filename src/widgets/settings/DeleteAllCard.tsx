@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 import { formatLastBackup } from '../../features/backup/backupWording';
@@ -8,8 +7,7 @@ import { deleteAllData } from '../../features/settings/deleteAllData';
 import { useSettings } from '../../features/settings/useSettings';
 import { resetUiState } from '../../features/store/store';
 import { useShowToast } from '../../features/toasts/useShowToast';
-import { Card } from '../../shared/ui/Card';
-import { ListRow } from '../../shared/ui/ListRow';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { useDialog } from '../../shared/ui/overlays/useDialog';
 
 export const DeleteAllCard = (): ReactNode => {
@@ -43,14 +41,6 @@ export const DeleteAllCard = (): ReactNode => {
   };
 
   return (
-    <Card unpadded>
-      <ListRow
-        icon={Trash}
-        title={t('settings.deleteAll.label')}
-        titleColor="danger"
-        trailing={null}
-        onPress={handlePress}
-      />
-    </Card>
+    <DeleteCard label={t('settings.deleteAll.label')} onPress={handlePress} />
   );
 };

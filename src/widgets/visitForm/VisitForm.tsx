@@ -13,11 +13,11 @@ import {
 } from '../../features/visits/VisitFormContext';
 import { createVisitDraft } from '../../features/visits/visitDrafts';
 import { Button } from '../../shared/ui/Button';
+import { DeleteCard } from '../../shared/ui/DeleteRow';
 import { Notice } from '../../shared/ui/Notice';
 import { useDiscardConfirmation } from '../../shared/ui/overlays/useDiscardConfirmation';
 import { FormContent } from '../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../shared/ui/screen/useUnsavedChangesGuard';
-import { DeleteRow } from '../costs/formFields';
 import { VisitFields } from './VisitFields';
 
 type VisitFormProps = { onDraftDiscarded: () => void };
@@ -79,7 +79,7 @@ export const VisitForm = ({ onDraftDiscarded }: VisitFormProps): ReactNode => {
       )}
       <VisitFields />
       {stored && (
-        <DeleteRow
+        <DeleteCard
           label={t('visits.delete.button')}
           onPress={() => commitAndClose(() => deleteVisit(stored))}
         />

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { isMedicationRunning } from '../../../domain/medications/course';
 import type { Medication } from '../../../domain/records/medication';
@@ -9,7 +8,7 @@ import {
   deleteMedication,
   stopMedications,
 } from '../../../features/medications/medicationActions';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { DeleteRow } from '../../../shared/ui/DeleteRow';
 import { useDialog } from '../../../shared/ui/overlays/useDialog';
 
 type DeleteMedicationRowProps = {
@@ -52,11 +51,8 @@ export const DeleteMedicationRow = ({
   };
 
   return (
-    <ListRow
-      icon={Trash}
-      title={t('medications.delete.label')}
-      titleColor="danger"
-      trailing={null}
+    <DeleteRow
+      label={t('medications.delete.label')}
       onPress={confirmAndDelete}
     />
   );
