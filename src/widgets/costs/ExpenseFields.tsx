@@ -27,7 +27,7 @@ import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SelectField } from '../../shared/ui/fields/SelectField';
 import { ListRow } from '../../shared/ui/ListRow';
-import { ChipsField, CycleField } from './formFields';
+import { FormChipField, CycleField } from './formFields';
 
 type ExpenseFieldsProps = {
   form: UseFormReturn<ExpenseFormValues, unknown, ExpenseFields>;
@@ -168,13 +168,13 @@ export const OptionalExpenseFields = ({
             autoCapitalize="words"
           />
         </CardSection>
-        <ChipsField
+        <FormChipField
           form={form}
           name="patient"
           label={t('costs.field.patient')}
           options={listPersonOptions(formatter)}
         />
-        <ChipsField
+        <FormChipField
           form={form}
           name="coverage"
           label={t('costs.field.coverage')}

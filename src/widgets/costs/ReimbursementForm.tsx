@@ -29,7 +29,7 @@ import { useUnsavedChangesGuard } from '../../shared/ui/screen/useUnsavedChanges
 import { DateRangeFields } from './DateRangeFields';
 import {
   AmountField,
-  ChipsField,
+  FormChipField,
   CycleField,
   PaymentDateField,
 } from './formFields';
@@ -107,7 +107,7 @@ export const ReimbursementForm = ({
     >
       <Card unpadded>
         <AmountField form={form} name="amount" autoFocus={stored === null} />
-        <ChipsField
+        <FormChipField
           form={form}
           name="kind"
           label={t('costs.reimbursement.kindLabel')}
@@ -116,7 +116,7 @@ export const ReimbursementForm = ({
             label: t(`costs.reimbursement.kind.${value}`),
           }))}
         />
-        <ChipsField
+        <FormChipField
           form={form}
           name="recipient"
           label={t('costs.reimbursement.recipient')}

@@ -24,7 +24,7 @@ import {
   FormSheet,
   type SheetFormProps,
 } from '../../shared/ui/overlays/FormSheet';
-import { AmountField, ChipsField, PaymentDateField } from './formFields';
+import { AmountField, FormChipField, PaymentDateField } from './formFields';
 
 type RepaymentTarget = {
   /** The repayment to edit. Without it, the form suggests repaying `outstanding` in full. */
@@ -71,7 +71,7 @@ const RepaymentForm = ({
 
   return (
     <>
-      <ChipsField
+      <FormChipField
         form={form}
         name="payer"
         label={t('costs.repayment.direction')}

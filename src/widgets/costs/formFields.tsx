@@ -10,9 +10,8 @@ import type { Cycle } from '../../domain/records/cycle';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
 import type { LocalDate } from '../../shared/dates/localDate';
-import { AppText } from '../../shared/ui/AppText';
 import { CardSection } from '../../shared/ui/Card';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { ChipField } from '../../shared/ui/fields/ChipField';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SelectField } from '../../shared/ui/fields/SelectField';
@@ -102,30 +101,25 @@ export const CycleField = <Values extends FieldValues, Output>({
   );
 };
 
-export const ChipsField = <Values extends FieldValues, Output, Value>({
+export const FormChipField = <Values extends FieldValues, Output, Value>({
   form,
   name,
   label,
   options,
 }: FormFieldProps<Values, Output, NoInfer<Value>> &
   Pick<ChoiceProps<Value>, 'label' | 'options'>): ReactNode => (
-  <CardSection>
-    <AppText variant="caption" color="muted">
-      {label}
-    </AppText>
-    <Controller
-      control={form.control}
-      name={name}
-      render={({ field }) => (
-        <ChoiceChips<Value>
-          label={label}
-          options={options}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      )}
-    />
-  </CardSection>
+  <Controller
+    control={form.control}
+    name={name}
+    render={({ field }) => (
+      <ChipField<Value>
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    )}
+  />
 );
 
 const styles = StyleSheet.create({

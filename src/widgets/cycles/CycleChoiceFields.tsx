@@ -6,28 +6,12 @@ import {
   type TreatmentType,
 } from '../../domain/records/cycle';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { AppText } from '../../shared/ui/AppText';
-import { CardSection } from '../../shared/ui/Card';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
-import { FieldError } from '../../shared/ui/fields/FieldError';
+import { ChipField } from '../../shared/ui/fields/ChipField';
 import type { ChoiceProps } from '../../shared/ui/option';
 
 type FieldProps<Value> = Pick<ChoiceProps<Value>, 'value' | 'onChange'> & {
   error?: string;
 };
-
-const ChipField = <Value,>({
-  error,
-  ...choiceProps
-}: ChoiceProps<Value> & FieldProps<Value>): ReactNode => (
-  <CardSection>
-    <AppText aria-hidden variant="caption" color="muted">
-      {choiceProps.label}
-    </AppText>
-    <ChoiceChips {...choiceProps} />
-    {error !== undefined && <FieldError error={error} />}
-  </CardSection>
-);
 
 export const TreatmentTypeField = (
   props: FieldProps<TreatmentType>,

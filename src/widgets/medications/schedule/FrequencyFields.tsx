@@ -7,9 +7,8 @@ import {
   WEEKDAY_ORDER,
 } from '../../../features/medications/scheduleWording';
 import { AppText } from '../../../shared/ui/AppText';
-import { CardSection } from '../../../shared/ui/Card';
 import { Chip } from '../../../shared/ui/Chip';
-import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
+import { ChipField } from '../../../shared/ui/fields/ChipField';
 import { FieldError } from '../../../shared/ui/fields/FieldError';
 import { TextField } from '../../../shared/ui/fields/TextField';
 import { ChipRow } from '../../../shared/ui/layout';
@@ -60,19 +59,15 @@ export const FrequencyFields = (props: ScheduleFieldProps): ReactNode => {
       (frequency === 'once') === (draft.frequency === 'once'),
   );
   return (
-    <CardSection>
-      <AppText aria-hidden variant="caption" color="muted">
-        {t('medications.schedule.frequency')}
-      </AppText>
-      <ChoiceChips
-        label={t('medications.schedule.frequency')}
-        options={frequencies.map(frequency => ({
-          value: frequency,
-          label: t(`medications.frequency.${frequency}`),
-        }))}
-        value={draft.frequency}
-        onChange={frequency => onChange({ frequency })}
-      />
+    <ChipField
+      label={t('medications.schedule.frequency')}
+      options={frequencies.map(frequency => ({
+        value: frequency,
+        label: t(`medications.frequency.${frequency}`),
+      }))}
+      value={draft.frequency}
+      onChange={frequency => onChange({ frequency })}
+    >
       {draft.frequency === 'interval' && (
         <TextField
           label={t('medications.schedule.interval')}
@@ -85,6 +80,6 @@ export const FrequencyFields = (props: ScheduleFieldProps): ReactNode => {
         />
       )}
       {draft.frequency === 'weekdays' && <WeekdayChips {...props} />}
-    </CardSection>
+    </ChipField>
   );
 };

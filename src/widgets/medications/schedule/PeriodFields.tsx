@@ -4,9 +4,8 @@ import { useFormatter } from '../../../features/localisation/useFormatter';
 import { resolveEndDate } from '../../../features/medications/scheduleSchema';
 import { formatScheduleError } from '../../../features/medications/scheduleWording';
 import type { LocalDate } from '../../../shared/dates/localDate';
-import { AppText } from '../../../shared/ui/AppText';
 import { CardSection, Divider } from '../../../shared/ui/Card';
-import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
+import { ChipField } from '../../../shared/ui/fields/ChipField';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import { TextField } from '../../../shared/ui/fields/TextField';
 import type { ScheduleFieldProps } from './scheduleFieldProps';
@@ -36,20 +35,15 @@ export const PeriodFields = ({
         onChange={startDate => onChange({ startDate })}
       />
       {draft.slots.length > 1 && draft.startDate !== startedOn && (
-        <CardSection>
-          <AppText aria-hidden variant="caption" color="muted">
-            {t('medications.schedule.firstDose')}
-          </AppText>
-          <ChoiceChips
-            label={t('medications.schedule.firstDose')}
-            options={sortSlots(draft.slots).map(({ time }, index) => ({
-              value: index,
-              label: time,
-            }))}
-            value={draft.firstSlotIndex}
-            onChange={firstSlotIndex => onChange({ firstSlotIndex })}
-          />
-        </CardSection>
+        <ChipField
+          label={t('medications.schedule.firstDose')}
+          options={sortSlots(draft.slots).map(({ time }, index) => ({
+            value: index,
+            label: time,
+          }))}
+          value={draft.firstSlotIndex}
+          onChange={firstSlotIndex => onChange({ firstSlotIndex })}
+        />
       )}
       <Divider />
       <DateTimeField
