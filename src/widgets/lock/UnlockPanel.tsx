@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { useAuthentication } from '../../features/lock/useAppLock';
@@ -8,21 +8,14 @@ import { CARD_PADDING, RADII } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
+import { interceptBackButton } from '../../shared/ui/interceptBackButton';
 import { Notice } from '../../shared/ui/Notice';
 
 /** Keeps the keyboard and Android's back button from acting on the hidden screens. */
 const useBlockedInput = (): void =>
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        BackHandler.exitApp();
-        return true;
-      },
-    );
-    return () => subscription.remove();
+    return interceptBackButton(() => BackHandler.exitApp());
   }, []);
 
 export const UnlockPanel = (): ReactNode => {

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useCycleStart } from '../../features/cycles/useCycleStart';
 import { useAction } from '../../features/data/useAction';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { completeOnboarding } from '../../features/onboarding/completeOnboarding';
 import { Button } from '../../shared/ui/Button';
+import { interceptBackButton } from '../../shared/ui/interceptBackButton';
 import { CycleStartFields } from '../cycles/CycleStartFields';
 import { OnboardingLayout } from './OnboardingLayout';
 import { StepSection } from './StepSection';
@@ -18,19 +18,7 @@ export const FirstCycleStep = ({ onBack }: FirstCycleStepProps): ReactNode => {
   const runCompleteOnboarding = useAction(completeOnboarding);
 
   // Both steps share one route, so Android's back button would otherwise leave the app.
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  useFocusEffect(useCallback(() => interceptBackButton(onBack), [onBack]));
 
   const actions = (
     <>

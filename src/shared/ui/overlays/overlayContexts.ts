@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+import { interceptBackButton } from '../interceptBackButton';
 
 export const InsideSheetContext = createContext(false);
 
@@ -18,15 +19,5 @@ export const useOverlayRegistration = (onClose: () => void): void => {
     return () => adjustOverlayCount(-1);
   }, [adjustOverlayCount]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        closeOverlay();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => interceptBackButton(() => closeOverlay()), []);
 };
