@@ -1,12 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS } from '../theme/metrics';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createStyleHook } from '../theme/theme';
+import { useAnimatedNumber } from './useAnimatedNumber';
 
 type ProgressBarProps = {
   /** From 0 to 1. */
@@ -20,12 +16,7 @@ export const ProgressBar = ({
   color,
 }: ProgressBarProps): ReactNode => {
   const styles = useStyles();
-  const animatedFraction = useSharedValue(fraction);
-  useEffect(() => {
-    animatedFraction.set(
-      withTiming(fraction, { duration: ANIMATION_DURATION_MS }),
-    );
-  }, [animatedFraction, fraction]);
+  const animatedFraction = useAnimatedNumber(fraction);
   const widthStyle = useAnimatedStyle(
     () => ({ width: `${animatedFraction.get() * 100}%` }),
     [animatedFraction],

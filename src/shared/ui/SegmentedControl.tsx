@@ -1,15 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS, RADII } from '../theme/metrics';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { RADII } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './option';
 import { Touchable } from './Touchable';
+import { useAnimatedNumber } from './useAnimatedNumber';
 import { useStackedLayout } from './viewPlatform';
 
 type SlidingThumbProps = { selectedIndex: number; segmentCount: number };
@@ -19,12 +16,7 @@ const SlidingThumb = ({
   segmentCount,
 }: SlidingThumbProps): ReactNode => {
   const styles = useStyles();
-  const animatedIndex = useSharedValue(selectedIndex);
-  useEffect(() => {
-    animatedIndex.set(
-      withTiming(selectedIndex, { duration: ANIMATION_DURATION_MS }),
-    );
-  }, [animatedIndex, selectedIndex]);
+  const animatedIndex = useAnimatedNumber(selectedIndex);
   const offsetStyle = useAnimatedStyle(
     () => ({ left: `${(animatedIndex.get() * 100) / segmentCount}%` }),
     [animatedIndex, segmentCount],

@@ -1,20 +1,16 @@
 import { greatest, groups } from 'd3-array';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MONTHS_PER_YEAR } from '../../domain/costs/period';
 import type { Subtotal } from '../../domain/costs/totals';
 import { formatAmountLine } from '../../features/costs/costWording';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import type { LocalDate } from '../../shared/dates/localDate';
-import { ANIMATION_DURATION_MS } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
 import { CardSection } from '../../shared/ui/Card';
+import { useAnimatedNumber } from '../../shared/ui/useAnimatedNumber';
 
 const TRACK_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
@@ -31,10 +27,7 @@ const MonthColumn = ({
     amount === 0
       ? 0
       : Math.max(MIN_BAR_HEIGHT, (amount / maxAmount) * TRACK_HEIGHT);
-  const height = useSharedValue(0);
-  useEffect(() => {
-    height.set(withTiming(targetHeight, { duration: ANIMATION_DURATION_MS }));
-  }, [height, targetHeight]);
+  const height = useAnimatedNumber(targetHeight, 0);
   const heightStyle = useAnimatedStyle(
     () => ({ height: height.get() }),
     [height],

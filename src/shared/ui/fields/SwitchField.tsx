@@ -1,15 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS } from '../../theme/metrics';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createStyleHook } from '../../theme/theme';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
+import { useAnimatedNumber } from '../useAnimatedNumber';
 
 const THUMB_TRAVEL = 20;
 
@@ -30,13 +26,7 @@ export const SwitchField = ({
   onChange,
 }: SwitchFieldProps): ReactNode => {
   const styles = useStyles();
-  const targetOffset = value ? THUMB_TRAVEL : 0;
-  const thumbOffset = useSharedValue(targetOffset);
-  useEffect(() => {
-    thumbOffset.set(
-      withTiming(targetOffset, { duration: ANIMATION_DURATION_MS }),
-    );
-  }, [thumbOffset, targetOffset]);
+  const thumbOffset = useAnimatedNumber(value ? THUMB_TRAVEL : 0);
   const offsetStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: thumbOffset.get() }] }),
     [thumbOffset],
