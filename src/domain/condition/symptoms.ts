@@ -38,11 +38,3 @@ export const selectQuickSymptoms = (
     .slice(0, QUICK_SYMPTOM_COUNT)
     .map(({ symptom }) => symptom);
 };
-
-export const toggleSymptom = (
-  symptoms: readonly string[],
-  symptom: string,
-): string[] =>
-  symptoms.includes(symptom)
-    ? symptoms.filter(selected => selected !== symptom)
-    : [...symptoms, symptom];

@@ -2,16 +2,14 @@ import {
   createConditionChange,
   createEmptyConditionLog,
 } from '../../domain/condition/conditionRules';
-import {
-  listSymptomOptions,
-  toggleSymptom,
-} from '../../domain/condition/symptoms';
+import { listSymptomOptions } from '../../domain/condition/symptoms';
 import {
   conditionLogSchema,
   type ConditionLog,
 } from '../../domain/records/conditionLog';
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
+import { toggleItem } from '../../shared/toggleItem';
 import type { Action } from '../data/action';
 import {
   createOptionRemovalAction,
@@ -39,7 +37,7 @@ export const toggleLoggedSymptom: Action<{
   symptom: string;
 }> = async ({ repository }, { date, symptom }) => {
   const log = await readConditionLog(repository, date);
-  const symptoms = toggleSymptom(log.symptoms, symptom);
+  const symptoms = toggleItem(log.symptoms, symptom);
   await repository.commit([createConditionChange({ ...log, symptoms })]);
 };
 

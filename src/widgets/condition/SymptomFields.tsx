@@ -2,10 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import {
-  listSymptomOptions,
-  toggleSymptom,
-} from '../../domain/condition/symptoms';
+import { listSymptomOptions } from '../../domain/condition/symptoms';
 import { removeCustomSymptom } from '../../features/condition/conditionActions';
 import {
   includeTypedSymptom,
@@ -14,6 +11,7 @@ import {
 import { useAction } from '../../features/data/useAction';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSettings } from '../../features/settings/useSettings';
+import { toggleItem } from '../../shared/toggleItem';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card, CardSection, Divider } from '../../shared/ui/Card';
@@ -115,7 +113,7 @@ export const SymptomFields = ({ form }: SymptomFieldsProps): ReactNode => {
           options={listSymptomOptions(customSymptoms)}
           selectedSymptoms={field.value}
           onToggle={symptom =>
-            field.onChange(toggleSymptom(form.getValues('symptoms'), symptom))
+            field.onChange(toggleItem(form.getValues('symptoms'), symptom))
           }
         />
       </CardSection>

@@ -10,7 +10,7 @@ type ContinuingMedicationsProps = {
   onChange: (stoppedIds: string[]) => void;
 };
 
-/** Asks which running medications continue. It tracks the unticked ones, so the default stops nothing. */
+/** Asks which running medications continue. */
 export const ContinuingMedications = ({
   stoppedIds,
   onChange,
@@ -18,9 +18,6 @@ export const ContinuingMedications = ({
   const { t } = useFormatter();
   const { data: medications = [] } = useRunningMedications();
   if (medications.length === 0) return null;
-
-  const invertSelection = (ids: readonly string[]): string[] =>
-    medications.map(({ id }) => id).filter(id => !ids.includes(id));
 
   return (
     <CardSection>
@@ -32,8 +29,8 @@ export const ContinuingMedications = ({
       </AppText>
       <MedicationChecklist
         medications={medications}
-        selectedIds={invertSelection(stoppedIds)}
-        onChange={selectedIds => onChange(invertSelection(selectedIds))}
+        stoppedIds={stoppedIds}
+        onChange={onChange}
       />
     </CardSection>
   );

@@ -2,20 +2,26 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Medication } from '../../domain/records/medication';
 import { useToday } from '../../features/clock/useClock';
+import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { formatCourseProgress } from '../../features/medications/courseWording';
 import { formatCurrentRegimen } from '../../features/medications/scheduleWording';
+import { toggleItem } from '../../shared/toggleItem';
 import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
 
 type MedicationChecklistProps = {
   medications: readonly Medication[];
-  selectedIds: readonly string[];
-  onChange: (selectedIds: string[]) => void;
+  /** The unticked medications, so that an empty list stops nothing. */
+  stoppedIds: readonly string[];
+  showProgress?: boolean;
+  onChange: (stoppedIds: string[]) => void;
 };
 
 /** A checkbox for each medication, with its dose and times. The caller supplies the question. */
 export const MedicationChecklist = ({
   medications,
-  selectedIds,
+  stoppedIds,
+  showProgress,
   onChange,
 }: MedicationChecklistProps): ReactNode => {
   const formatter = useFormatter();
@@ -26,15 +32,12 @@ export const MedicationChecklist = ({
         <CheckboxField
           key={medication.id}
           label={medication.name}
-          description={formatCurrentRegimen(formatter, medication, today)}
-          value={selectedIds.includes(medication.id)}
-          onChange={isSelected =>
-            onChange(
-              isSelected
-                ? [...selectedIds, medication.id]
-                : selectedIds.filter(id => id !== medication.id),
-            )
-          }
+          description={joinParts(
+            formatCurrentRegimen(formatter, medication, today),
+            showProgress && formatCourseProgress(formatter, medication, today),
+          )}
+          value={!stoppedIds.includes(medication.id)}
+          onChange={() => onChange(toggleItem(stoppedIds, medication.id))}
         />
       ))}
     </View>

@@ -7,6 +7,7 @@ import {
   SUBSIDY_BASES,
   type SubsidyScope,
 } from '../../features/paperwork/subsidySheet';
+import { toggleItem } from '../../shared/toggleItem';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
@@ -35,13 +36,7 @@ const CycleChooser = ({
     .filter(({ id }) => cycleIds.includes(id))
     .map(formatCycleTitle)
     .reverse();
-  const toggleCycle = (cycleId: string, isSelected: boolean): void =>
-    onChange({
-      ...scope,
-      cycleIds: isSelected
-        ? [...cycleIds, cycleId]
-        : cycleIds.filter(id => id !== cycleId),
-    });
+
   return (
     <>
       <ListRow
@@ -60,7 +55,9 @@ const CycleChooser = ({
             label={formatCycleTitle(cycle)}
             description={formatDateRange(getCycleRange(cycle, today))}
             value={cycleIds.includes(cycle.id)}
-            onChange={isSelected => toggleCycle(cycle.id, isSelected)}
+            onChange={() =>
+              onChange({ ...scope, cycleIds: toggleItem(cycleIds, cycle.id) })
+            }
           />
         ))}
         <Button label={t('common.done')} onPress={() => setIsOpen(false)} />

@@ -6,6 +6,7 @@ import {
   formatWeekday,
   WEEKDAY_ORDER,
 } from '../../../features/medications/scheduleWording';
+import { toggleItem } from '../../../shared/toggleItem';
 import { AppText } from '../../../shared/ui/AppText';
 import { Chip } from '../../../shared/ui/Chip';
 import { ChipField } from '../../../shared/ui/fields/ChipField';
@@ -22,12 +23,7 @@ const WeekdayChips = ({
   const formatter = useFormatter();
   const label = formatter.t('medications.schedule.weekdays');
   const error = formatScheduleError(formatter, errors.weekdays);
-  const toggleWeekday = (weekday: number): void =>
-    onChange({
-      weekdays: weekdays.includes(weekday)
-        ? weekdays.filter(selectedWeekday => selectedWeekday !== weekday)
-        : [...weekdays, weekday],
-    });
+
   return (
     <>
       <AppText aria-hidden variant="caption" color="muted">
@@ -40,7 +36,9 @@ const WeekdayChips = ({
             role="checkbox"
             label={formatWeekday(formatter, weekday)}
             selected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() =>
+              onChange({ weekdays: toggleItem(weekdays, weekday) })
+            }
           />
         ))}
       </ChipRow>

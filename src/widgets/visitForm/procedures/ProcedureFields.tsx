@@ -7,6 +7,7 @@ import { USUAL_PROCEDURES } from '../../../domain/visits/visitTypeDefaults';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import { useSettings } from '../../../features/settings/useSettings';
 import { useVisitForm } from '../../../features/visits/VisitFormContext';
+import { toggleItem } from '../../../shared/toggleItem';
 import { Button } from '../../../shared/ui/Button';
 import { CheckboxField } from '../../../shared/ui/fields/CheckboxField';
 import { useStackedLayout } from '../../../shared/ui/viewPlatform';
@@ -36,16 +37,6 @@ export const ProcedureFields = (): ReactNode => {
     ...selectedProcedures,
   ]);
 
-  const selectProcedure = (procedure: string, isSelected: boolean): void => {
-    const otherProcedures = selectedProcedures.filter(
-      name => name !== procedure,
-    );
-    setField(
-      'procedures',
-      isSelected ? [...otherProcedures, procedure] : otherProcedures,
-    );
-  };
-
   return (
     <FieldInset>
       <View
@@ -58,7 +49,12 @@ export const ProcedureFields = (): ReactNode => {
             <CheckboxField
               label={formatProcedure(procedure)}
               value={selectedProcedures.includes(procedure)}
-              onChange={isSelected => selectProcedure(procedure, isSelected)}
+              onChange={() =>
+                setField(
+                  'procedures',
+                  toggleItem(selectedProcedures, procedure),
+                )
+              }
               style={styles.checkbox}
             />
             {isExpanded && customProcedures.includes(procedure) && (
