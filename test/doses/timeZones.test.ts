@@ -54,3 +54,16 @@ test('renaming a one-off in another zone keeps its instant and id', async () => 
   await app.editMedication({ name: 'Ovidrel' });
   expect(await app.listDoses()).toMatchObject([{ id, scheduledAt }]);
 });
+
+test('a one-off that was stopped and resumed is still due after a flight west', async () => {
+  const app = await createMedicationApp('2027-04-19T12:00', {
+    frequency: 'once',
+    startDate: '2027-04-20',
+    slots: createSlots('21:30'),
+  });
+  await app.editMedication({ active: false });
+  app.setNow('2027-04-20T09:00');
+  await app.editMedication({ active: true });
+  setTimeZone('Pacific/Honolulu');
+  expect(await app.listStatuses('2027-04-20')).toEqual(['02:30 pending']);
+});

@@ -248,3 +248,29 @@ test('a course with earlier days cannot become a one-off', async () => {
     'frequencyLocked',
   );
 });
+
+test('editing the dose keeps a planned return to the previous amount', async () => {
+  const app = await createMedicationApp('2027-04-20T07:00');
+  await changeDose(app, 225, '2027-04-22');
+  await changeDose(app, 150, '2027-04-23');
+  await app.editMedication({ dose: '175' });
+  expect(await listAmounts(app, '2027-04-20', '2027-04-23')).toEqual([
+    175, 175, 225, 150,
+  ]);
+});
+
+test.each([
+  ['skipped', ['21:30 skipped', '23:00 pending']],
+  ['taken', ['21:30 taken']],
+])('moving a %s one-off to a later time gives %j', async (status, expected) => {
+  const app = await createMedicationApp('2027-04-20T21:30', {
+    frequency: 'once',
+    slots: createSlots('21:30'),
+  });
+  await app.recordDose({ status });
+  await app.editMedication({
+    schedule: { slots: [{ id: 'slot-0', time: '23:00' }] },
+  });
+  await app.editMedication({ name: 'Ovidrel' });
+  expect(await app.listStatuses()).toEqual(expected);
+});

@@ -73,14 +73,16 @@ export const resumeMedication = (
   medication: Medication,
   now: Date,
 ): Medication => {
-  const { stoppedAt, pauses } = medication;
+  const { stoppedAt, pauses, onceAt } = medication;
   const resumedAt = toLocalDateTime(now);
+  // Pauses are in wall-clock time, so a time zone change could move an upcoming one-off into this one.
+  const isUpcomingOneOff = onceAt !== null && new Date(onceAt) >= now;
   return {
     ...medication,
     active: true,
     stoppedAt: null,
     pauses:
-      stoppedAt !== null && stoppedAt < resumedAt
+      stoppedAt !== null && stoppedAt < resumedAt && !isUpcomingOneOff
         ? [...pauses, { stoppedAt, resumedAt }]
         : pauses,
   };

@@ -26,13 +26,13 @@ export const getCurrentRegimen = (
     medication.startDate > today ? medication.startDate : today,
   );
 
-/** Applies `getChanges` to each regimen in effect on or after `fromDate`. Earlier days keep theirs. */
+/** Applies `changes` to each regimen in effect on or after `fromDate`. Earlier days keep theirs. */
 export const reviseRegimens = (
   medication: Medication,
   fromDate: LocalDate,
-  getChanges: (regimen: Regimen) => Partial<Regimen>,
+  changes: Partial<Regimen>,
 ): Medication => {
-  const latest = { ...medication, ...getChanges(medication) };
+  const latest = { ...medication, ...changes };
   if (medication.onceAt !== null) return { ...latest, pastRegimens: [] };
 
   const lastUnchangedDate = shiftDate(fromDate, -1);
@@ -46,7 +46,7 @@ export const reviseRegimens = (
     },
     ...medication.pastRegimens
       .filter(({ untilDate }) => untilDate >= fromDate)
-      .map(regimen => ({ ...regimen, ...getChanges(regimen) })),
+      .map(regimen => ({ ...regimen, ...changes })),
   ];
   return {
     ...latest,
@@ -75,4 +75,17 @@ export const findDoseChangeError = (
 export const changeDose = (
   medication: Medication,
   { dose, fromDate }: DoseChange,
-): Medication => reviseRegimens(medication, fromDate, () => ({ dose }));
+): Medication => reviseRegimens(medication, fromDate, { dose });
+
+/** The dose changes that take effect after `today`, earliest first. */
+export const listPlannedDoseChanges = (
+  medication: Medication,
+  today: LocalDate,
+): DoseChange[] =>
+  medication.pastRegimens
+    .map(({ untilDate }) => shiftDate(untilDate, 1))
+    .filter(fromDate => fromDate > today)
+    .map(fromDate => ({
+      fromDate,
+      dose: getRegimenOnDate(medication, fromDate).dose,
+    }));

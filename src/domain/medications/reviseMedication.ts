@@ -11,8 +11,18 @@ import {
   type MedicationDetails,
   type Schedule,
 } from './createMedication';
-import { getCurrentRegimen, reviseRegimens } from './regimens';
-import { assignSlotIds, listSlots, type PreviousSlot } from './slots';
+import {
+  changeDose,
+  getCurrentRegimen,
+  listPlannedDoseChanges,
+  reviseRegimens,
+} from './regimens';
+import {
+  assignSlotIds,
+  createSlotId,
+  listSlots,
+  type PreviousSlot,
+} from './slots';
 
 /** A stored medication and all of its dose logs. */
 export type MedicationWithLogs = {
@@ -108,6 +118,23 @@ const reviseDates = (
   };
 };
 
+/** A skipped one-off that moves to another time takes a new slot, so that it is pending and rings. */
+const renewSkippedOneOff = (
+  oneOff: Medication,
+  logs: readonly DoseLog[],
+): Medication => {
+  const loggedDoses = logs.filter(isDoseLogged);
+  const isRescheduled =
+    loggedDoses.length > 0 &&
+    loggedDoses.every(
+      ({ status, scheduledAt }) =>
+        status === 'skipped' && scheduledAt !== oneOff.onceAt,
+    );
+  return isRescheduled
+    ? { ...oneOff, slotIds: [createSlotId(loggedDoses.map(log => log.slotId))] }
+    : oneOff;
+};
+
 /** Applies an edit from `today` on. A dose change planned for a later day is kept. */
 export const reviseMedication = (
   stored: MedicationWithLogs,
@@ -115,18 +142,16 @@ export const reviseMedication = (
   today: LocalDate,
 ): Medication => {
   const { frequency, intervalDays, weekdays } = schedule;
-  const currentDose = getCurrentRegimen(stored.medication, today).dose;
   const slots = assignSlotIds(schedule.slots, listPreviousSlots(stored, today));
-  return reviseRegimens(
+  const medication = reviseRegimens(
     { ...reviseDates(stored.medication, schedule, today), name, route },
     today,
-    regimen => ({
-      dose: regimen.dose === currentDose ? dose : regimen.dose,
-      unit,
-      frequency,
-      intervalDays,
-      weekdays,
-      ...slots,
-    }),
+    { dose, unit, frequency, intervalDays, weekdays, ...slots },
   );
+  return frequency === 'once'
+    ? renewSkippedOneOff(medication, stored.logs)
+    : listPlannedDoseChanges(stored.medication, today).reduce(
+        changeDose,
+        medication,
+      );
 };

@@ -50,7 +50,7 @@ const rankPairings = (
         first.rank - second.rank || first.distance - second.distance,
     );
 
-const createSlotId = (usedIds: readonly (string | null)[]): string => {
+export const createSlotId = (usedIds: readonly (string | null)[]): string => {
   let number = 0;
   while (usedIds.includes(`slot-${number}`)) number += 1;
   return `slot-${number}`;
