@@ -149,6 +149,27 @@ describe('the next appointment', () => {
     });
   });
 
+  test('is not duplicated when a later visit names it again', async () => {
+    const app = await createAppWithAppointment();
+    await submitForm(app, {
+      appointment: buildAppointment({ date: '2027-04-23', time: '10:30' }),
+    });
+    expect(
+      await app.repository.visits.list({ where: { date: '2027-04-23' } }),
+    ).toMatchObject([{ time: '10:30', note: 'Ask about PGT' }]);
+  });
+
+  test.each([{ visitType: 'transfer' }, { clinic: 'Midori Clinic' }])(
+    'is separate from one on the same day with %j',
+    async fields => {
+      const app = await createAppWithAppointment(fields);
+      await submitForm(app, {
+        appointment: buildAppointment({ date: '2027-04-23' }),
+      });
+      expect(await app.repository.visits.count({ date: '2027-04-23' })).toBe(2);
+    },
+  );
+
   test('is deleted when its date is cleared', async () => {
     const app = await createAppWithAppointment();
     await submitForm(

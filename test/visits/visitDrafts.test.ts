@@ -1,14 +1,17 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
+import { deleteCycle } from '../../src/features/cycles/cycleActions';
 import {
   createVisitDraft,
   readUnfinishedVisits,
   saveVisitDraft,
 } from '../../src/features/visits/visitDrafts';
-import { buildVisit } from '../support/records';
+import { buildEmbryoEntry, buildExpense, buildVisit } from '../support/records';
 import { launchApp } from '../support/testApp';
 import {
   BLANK_VALUES,
+  buildAppointment,
   buildCostLine,
+  buildEmbryoRow,
   buildPrescriptionRow,
   createVisitTestApp,
   openForm,
@@ -68,9 +71,102 @@ test('a draft with an unknown shape is ignored', async () => {
   expect((await openForm(app)).draft).toBeNull();
 });
 
-test('the draft of a visit deleted with its cycle is not offered', async () => {
+test('deleting a cycle deletes the drafts of its visits', async () => {
   const app = await createVisitTestApp({ visits: [buildVisit()] });
   await storeDraft(app, { date: '2027-04-13' }, 'visit');
-  await app.repository.cycles.delete('cycle');
-  expect(await readUnfinishedVisits(app.repository)).toEqual([]);
+  await app.runAction(deleteCycle, { cycleId: 'cycle' });
+  expect(await app.repository.drafts.list()).toEqual([]);
+});
+
+test('removing an appointment deletes its draft', async () => {
+  const app = await createVisitTestApp({
+    visits: [
+      buildVisit(),
+      buildVisit({ id: 'next', date: '2027-04-23', bookedAtVisitId: 'visit' }),
+    ],
+  });
+  await storeDraft(app, { note: 'Ask about PGT' }, 'next');
+  await submitForm(
+    app,
+    { appointment: buildAppointment({ date: null }) },
+    { visitId: 'visit' },
+  );
+  expect(await app.repository.drafts.list()).toEqual([]);
+});
+
+describe('a draft restored after its rows changed on another screen', () => {
+  const BILL = buildExpense({ visitId: 'visit' });
+  const FARE_LINE = buildCostLine({ id: 'fare', amount: '640' });
+
+  const submitDraft = async app => {
+    const { draft } = await openForm(app, { visitId: 'visit' });
+    await submitForm(app, draft.changedValues, { visitId: 'visit' });
+  };
+
+  const createAppWithCostDraft = async billEdits => {
+    const app = await createVisitTestApp({
+      visits: [buildVisit()],
+      expenses: [BILL],
+    });
+    const billLine = buildCostLine({ amount: '5,000', ...billEdits });
+    await storeDraft(app, { costLines: [billLine, FARE_LINE] }, 'visit');
+    return app;
+  };
+
+  test('keeps an embryo report that was added to the retrieval', async () => {
+    const app = await createVisitTestApp({
+      visits: [buildVisit({ visitType: 'retrieval' })],
+    });
+    await storeDraft(app, { embryos: [buildEmbryoRow()] }, 'visit');
+    await app.repository.embryoEntries.save(buildEmbryoEntry());
+    await submitDraft(app);
+    expect(await app.repository.embryoEntries.count()).toBe(2);
+  });
+
+  test('keeps both edits of one expense', async () => {
+    const app = await createAppWithCostDraft({ payer: 'partner' });
+    await app.repository.expenses.save({ ...BILL, amount: 6000 });
+    await submitDraft(app);
+    expect(await app.repository.expenses.get(BILL.id)).toMatchObject({
+      amount: 6000,
+      payer: 'partner',
+    });
+  });
+
+  test('does not recreate a deleted expense', async () => {
+    const app = await createAppWithCostDraft();
+    await app.repository.expenses.delete(BILL.id);
+    await submitDraft(app);
+    expect(await app.repository.expenses.list()).toMatchObject([
+      { id: 'fare' },
+    ]);
+  });
+
+  test('still deletes the row that the draft removed', async () => {
+    const app = await createVisitTestApp({
+      visits: [buildVisit()],
+      embryoEntries: [buildEmbryoEntry()],
+    });
+    await storeDraft(app, { embryos: [] }, 'visit');
+    await app.repository.embryoEntries.save(buildEmbryoEntry({ id: 'report' }));
+    await submitDraft(app);
+    expect(await app.repository.embryoEntries.list()).toMatchObject([
+      { id: 'report' },
+    ]);
+  });
+});
+
+test('a restored draft keeps its one blank bill above a fare', async () => {
+  const app = await createVisitTestApp({ visits: [buildVisit()] });
+  const { initialValues } = await openForm(app, { visitId: 'visit' });
+  const costLines = [
+    ...initialValues.costLines,
+    buildCostLine({ amount: '640' }),
+  ];
+  await app.runAction(
+    saveVisitDraft,
+    createVisitDraft('visit', { ...initialValues, costLines }, initialValues),
+  );
+  const { draft } = await openForm(app, { visitId: 'visit' });
+  expect(draft.changedValues).toEqual({ costLines });
 });

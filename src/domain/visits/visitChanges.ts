@@ -1,13 +1,9 @@
 import { toLocalDate } from '../../shared/dates/localDate';
-import {
-  createDeleteChange,
-  createSaveChange,
-  type Change,
-} from '../records/changes';
+import { createSaveChange, type Change } from '../records/changes';
 import type { Expense } from '../records/money';
 import { visitSchema, type Visit } from '../records/visit';
 import { syncExpenseWithVisit } from './expenseChanges';
-import type { VisitInput, VisitRecords } from './visitInput';
+import type { VisitInput } from './visitInput';
 
 export const createVisitRecord = (
   input: VisitInput,
@@ -26,9 +22,9 @@ export const createVisitRecord = (
     updatedAt: now.toISOString(),
   } satisfies Visit);
 
-type Booking = Pick<Visit, 'date' | 'time' | 'visitType' | 'cycleId'>;
+export type Booking = Pick<Visit, 'date' | 'time' | 'visitType' | 'cycleId'>;
 
-const createAppointment = (
+export const createAppointment = (
   id: string,
   booking: Booking,
   bookingVisit: Visit,
@@ -50,37 +46,28 @@ const createAppointment = (
     updatedAt: bookingVisit.updatedAt,
   } satisfies Visit);
 
-type AppointmentChangeContext = {
+type RebookingContext = {
   /** The booking visit, as it is being saved. */
   visit: Visit;
-  stored: VisitRecords | null;
-  /** The expenses of the stored appointment. */
+  storedVisit: Visit;
+  storedAppointment: Visit;
   appointmentExpenses: readonly Expense[];
-  createId: () => string;
 };
 
-/** Creates, moves or deletes the planned visit that `visit` books. */
-export const createAppointmentChanges = (
-  booking: Booking | null,
-  { visit, stored, appointmentExpenses, createId }: AppointmentChangeContext,
+/** Applies `booking` to the stored appointment and to its expenses. */
+export const createRebookingChanges = (
+  booking: Booking,
+  {
+    visit,
+    storedVisit,
+    storedAppointment,
+    appointmentExpenses,
+  }: RebookingContext,
 ): Change[] => {
-  const storedAppointment = stored?.appointment;
-  if (!storedAppointment)
-    return booking
-      ? [
-          createSaveChange(
-            'visits',
-            createAppointment(createId(), booking, visit),
-          ),
-        ]
-      : [];
-  if (booking === null)
-    return [createDeleteChange('visits', storedAppointment.id)];
-
   const appointment = visitSchema.parse({
     ...storedAppointment,
     ...booking,
-    ...(storedAppointment.clinic === stored.visit.clinic && {
+    ...(storedAppointment.clinic === storedVisit.clinic && {
       clinic: visit.clinic,
     }),
     updatedAt: visit.updatedAt,

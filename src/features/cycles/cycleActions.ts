@@ -16,6 +16,7 @@ import {
 import { stopMedication } from '../../domain/medications/course';
 import { createSaveChange, type Change } from '../../domain/records/changes';
 import type { Action, ActionContext } from '../data/action';
+import { createDraftDeleteChange } from '../visits/visitDrafts';
 
 /** A change to a cycle stops only the medications that the user chose. */
 type MedicationChoice = { stoppedMedicationIds?: readonly string[] };
@@ -95,8 +96,9 @@ export const deleteCycle: Action<
   { cycleId: string } & MedicationChoice
 > = async (context, { cycleId, stoppedMedicationIds }) => {
   const { repository, today } = context;
-  const [cycles, reimbursements, stopChanges] = await Promise.all([
+  const [cycles, visits, reimbursements, stopChanges] = await Promise.all([
     repository.cycles.list(),
+    repository.visits.list({ where: { cycleId } }),
     repository.reimbursements.list({ where: { cycleId } }),
     readStopChanges(context, stoppedMedicationIds),
   ]);
@@ -106,5 +108,6 @@ export const deleteCycle: Action<
   await repository.commit([
     ...stopChanges,
     ...createCycleDeletionChanges(cycle, { cycles, reimbursements }, today),
+    ...visits.map(({ id }) => createDraftDeleteChange(id)),
   ]);
 };

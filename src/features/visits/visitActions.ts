@@ -5,6 +5,7 @@ import {
   type Change,
 } from '../../domain/records/changes';
 import type { Cycle } from '../../domain/records/cycle';
+import type { Visit } from '../../domain/records/visit';
 import { createExpenseChanges } from '../../domain/visits/expenseChanges';
 import {
   createCycleFixChanges,
@@ -13,8 +14,10 @@ import {
 } from '../../domain/visits/placement';
 import { createPrescriptionChanges } from '../../domain/visits/prescriptionChanges';
 import {
-  createAppointmentChanges,
+  createAppointment,
+  createRebookingChanges,
   createVisitRecord,
+  type Booking,
 } from '../../domain/visits/visitChanges';
 import type {
   CostLine,
@@ -23,10 +26,16 @@ import type {
 } from '../../domain/visits/visitInput';
 import type { Repository } from '../../services/storage/repository';
 import { readDefaultPayee } from '../costs/readDefaultPayee';
-import type { Action } from '../data/action';
+import type { Action, ActionContext } from '../data/action';
 import { prepareCustomProcedureChanges } from './customProcedures';
 import { readPrecedingRetrieval, readVisitRecords } from './readVisits';
 import { createDraftDeleteChange } from './visitDrafts';
+
+/** Foreign keys delete the visit's embryos and prescriptions, and unlink its expenses. */
+const createVisitDeleteChanges = (visitId: string): Change[] => [
+  createDeleteChange('visits', visitId),
+  createDraftDeleteChange(visitId),
+];
 
 const fillDefaultPayees = (
   repository: Repository,
@@ -67,6 +76,42 @@ const prepareEmbryoChanges = async (
   });
 };
 
+const prepareAppointmentChanges = async (
+  { repository: { visits, expenses }, services: { createId } }: ActionContext,
+  booking: Booking | null,
+  visit: Visit,
+  stored: VisitRecords | null,
+): Promise<Change[]> => {
+  if (stored?.appointment) {
+    const { id } = stored.appointment;
+    return booking === null
+      ? createVisitDeleteChanges(id)
+      : createRebookingChanges(booking, {
+          visit,
+          storedVisit: stored.visit,
+          storedAppointment: stored.appointment,
+          appointmentExpenses: await expenses.list({ where: { visitId: id } }),
+        });
+  }
+  if (booking === null) return [];
+
+  // A clinic repeats a date at each visit before it, and a second row would count as a second retrieval or transfer.
+  const { date, visitType } = booking;
+  const [duplicate] = await visits.list({
+    where: { date, visitType, clinic: visit.clinic, isAppointment: true },
+  });
+  const appointment =
+    duplicate && duplicate.id !== visit.id
+      ? {
+          ...duplicate,
+          time: booking.time ?? duplicate.time,
+          bookedAtVisitId: visit.id,
+          updatedAt: visit.updatedAt,
+        }
+      : createAppointment(createId(), booking, visit);
+  return [createSaveChange('visits', appointment)];
+};
+
 type SaveVisitResult =
   | { error: PlacementError }
   | { error: null; cycle: Cycle; hasNewMedication: boolean };
@@ -75,10 +120,9 @@ type SaveVisitResult =
 export const saveVisit: Action<
   VisitInput & { originCycleId?: string },
   SaveVisitResult
-> = async (
-  { repository, services: { createId }, now, today },
-  { originCycleId, ...input },
-) => {
+> = async (context, { originCycleId, ...input }) => {
+  const { repository, now, today } = context;
+  const { createId } = context.services;
   const cycles = await repository.cycles.list({ orderBy: ['startDate'] });
   const { visit: placement, appointment: appointmentPlacement } =
     resolveVisitPlacements(input, { cycles, originCycleId, today, createId });
@@ -97,22 +141,12 @@ export const saveVisit: Action<
       ...input.appointment,
       cycleId: appointmentPlacement.cycle.id,
     };
-  const appointmentExpenses = stored?.appointment
-    ? await repository.expenses.list({
-        where: { visitId: stored.appointment.id },
-      })
-    : [];
   const costLines = await fillDefaultPayees(repository, input);
 
   const changes = [
     ...createCycleFixChanges([placement, appointmentPlacement], cycles),
     createSaveChange('visits', visit),
-    ...createAppointmentChanges(booking, {
-      visit,
-      stored,
-      appointmentExpenses,
-      createId,
-    }),
+    ...(await prepareAppointmentChanges(context, booking, visit, stored)),
     ...(await prepareEmbryoChanges(repository, input, stored)),
     ...createPrescriptionChanges(input.prescriptions, {
       visitId: visit.id,
@@ -137,7 +171,6 @@ export const saveVisit: Action<
   };
 };
 
-/** Foreign keys delete the visit's embryos and prescriptions, and unlink the expenses that are kept. */
 export const deleteVisit: Action<{
   visitId: string;
   shouldDeleteCosts: boolean;
@@ -147,7 +180,6 @@ export const deleteVisit: Action<{
     : [];
   await repository.commit([
     ...expenses.map(({ id }) => createDeleteChange('expenses', id)),
-    createDeleteChange('visits', visitId),
-    createDraftDeleteChange(visitId),
+    ...createVisitDeleteChanges(visitId),
   ]);
 };

@@ -3,6 +3,7 @@ import { createDeleteChange, type Change } from '../../domain/records/changes';
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { Action } from '../data/action';
+import { mergeDraftRows, selectStoredRows } from './mergeDraftRows';
 import {
   isBlankPrescription,
   visitFormShape,
@@ -13,6 +14,10 @@ const visitDraftSchema = z.object({
   /** The stored visit being edited; absent for a new visit. */
   visitId: z.string().optional(),
   changedValues: visitFormShape.partial(),
+  /** The stored rows that the edits were made to. */
+  baseRows: visitFormShape
+    .pick({ embryos: true, prescriptions: true, costLines: true })
+    .optional(),
 });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
@@ -49,8 +54,25 @@ export const createVisitDraft = (
     changedValues: Object.fromEntries(
       changedNames.map(name => [name, values[name]]),
     ),
+    baseRows: selectStoredRows(initialValues),
   };
 };
+
+/** Keeps the rows that were added, edited or deleted on another screen after `draft` was written. */
+export const rebaseVisitDraft = (
+  draft: VisitDraft,
+  currentValues: VisitFormValues,
+): VisitDraft =>
+  draft.baseRows
+    ? {
+        visitId: draft.visitId,
+        changedValues: mergeDraftRows(
+          draft.baseRows,
+          draft.changedValues,
+          currentValues,
+        ),
+      }
+    : draft;
 
 export const createDraftDeleteChange = (visitId: string | undefined): Change =>
   createDeleteChange('drafts', getDraftId(visitId));
@@ -74,7 +96,6 @@ export const readVisitDraft = async (
 
 export type UnfinishedVisit = { visitId: string | undefined; date: LocalDate };
 
-/** Omits the drafts of visits that have been deleted with their cycle. */
 export const readUnfinishedVisits = async ({
   drafts,
   visits,
@@ -86,8 +107,7 @@ export const readUnfinishedVisits = async ({
     const { visitId, changedValues } = draft;
     const visit = visitId === undefined ? undefined : await visits.get(visitId);
     const date = changedValues.date ?? visit?.date;
-    if (visit !== null && date !== undefined)
-      unfinishedVisits.push({ visitId, date });
+    if (date !== undefined) unfinishedVisits.push({ visitId, date });
   }
   return unfinishedVisits;
 };

@@ -10,7 +10,11 @@ import { toLocalDate } from '../../shared/dates/localDate';
 import { useDataAccess } from '../data/DataContext';
 import type { StackRoutes } from '../navigation/routes';
 import { readVisitRecords } from './readVisits';
-import { readVisitDraft, type VisitDraft } from './visitDrafts';
+import {
+  readVisitDraft,
+  rebaseVisitDraft,
+  type VisitDraft,
+} from './visitDrafts';
 import {
   createBlankVisitValues,
   createStoredVisitValues,
@@ -76,12 +80,13 @@ export const readVisitFormData = async (
     },
     createId,
   );
+  const initialValues = stored
+    ? createStoredVisitValues(stored, blankValues)
+    : blankValues;
   return {
     stored,
-    initialValues: stored
-      ? createStoredVisitValues(stored, blankValues)
-      : blankValues,
-    draft,
+    initialValues,
+    draft: draft && rebaseVisitDraft(draft, initialValues),
     cycles,
     originCycleId: cycleId,
     lastVisit: recentVisits[0] ?? null,
