@@ -74,7 +74,7 @@ export const SettlementCard = ({ report }: SettlementCardProps): ReactNode => {
       <OutstandingRow outstanding={report.settlement.outstanding} />
       <Divider />
       <ListRow
-        title={t('costs.history.open')}
+        title={t('costs.history.title')}
         onPress={() =>
           navigation.navigate('PaymentHistory', { period: report.period })
         }
