@@ -27,6 +27,7 @@ const ExpenseRow = memo(({ expense, showYear }: ExpenseRowProps): ReactNode => {
       title={title || category}
       detail={joinParts(
         title !== '' && category,
+        expense.coverage && t(`vocabulary.coverage.${expense.coverage}`),
         formatPerson(expense.payer),
         expense.subsidyEligible && t('costs.eligible'),
       )}
