@@ -21,7 +21,7 @@ import {
   submitBackupForm,
 } from './support/backup';
 import { expect, test } from './support/fixtures';
-import { getScheduledReminders } from './support/scheduledReminders';
+import { getScheduledReminders, setWritesFailing } from './support/phone';
 
 const records = {
   cycles: [buildCycle()],
@@ -116,7 +116,7 @@ test.describe('backing up', () => {
     app,
     phone,
   }) => {
-    await phone.getByLabel('Fail writes').check();
+    await setWritesFailing(phone, true);
     await openBackupForm(app);
     await submitBackupForm(app);
     await expect(app.getByRole('alert')).toContainText(
@@ -175,7 +175,7 @@ test.describe('restoring', () => {
 
   test('a failed write stays on the review', async ({ app, phone }) => {
     await openBackupReview(app, file);
-    await phone.getByLabel('Fail writes').check();
+    await setWritesFailing(phone, true);
     await tapButton(app, 'Restore');
     await tapButton(app, 'Replace');
     await expect(getText(app, 'Could not save')).toBeVisible();

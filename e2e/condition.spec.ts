@@ -5,6 +5,7 @@ import {
 } from '../test/support/records';
 import {
   getButton,
+  getCheckbox,
   getField,
   getText,
   openApp,
@@ -12,12 +13,11 @@ import {
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { expectFailedSave } from './support/phone';
 
 const TODAY = '2027-04-20';
 
 const getMood = (app, mood) => app.getByRole('radio', { name: `Mood ${mood}` });
-const getSymptom = (app, name) =>
-  app.getByRole('checkbox', { name, exact: true });
 const getCalendarDay = (app, date) => app.getByRole('button', { name: date });
 
 const openWithLogs = (page, ...logs) =>
@@ -61,17 +61,17 @@ test.describe('quick entry', () => {
     app,
   }) => {
     await openWithLogs(page);
-    await getSymptom(app, 'Tired').click();
-    await expect(getSymptom(app, 'Tired')).toBeChecked();
+    await getCheckbox(app, 'Tired').click();
+    await expect(getCheckbox(app, 'Tired')).toBeChecked();
     await page.reload();
-    await expect(getSymptom(app, 'Tired')).toBeChecked();
+    await expect(getCheckbox(app, 'Tired')).toBeChecked();
     await expect(app.getByRole('radio', { checked: true })).toHaveCount(0);
   });
 
   test('a deselected symptom stays on screen', async ({ page, app }) => {
     await openWithLogs(page, { date: TODAY, symptoms: ['nausea'] });
-    await getSymptom(app, 'Nausea').click();
-    await expect(getSymptom(app, 'Nausea')).not.toBeChecked();
+    await getCheckbox(app, 'Nausea').click();
+    await expect(getCheckbox(app, 'Nausea')).not.toBeChecked();
   });
 });
 
@@ -113,30 +113,28 @@ test.describe('day editor', () => {
       'どうき',
     ]);
     await tapButton(app, 'Add symptom');
-    await expect(getSymptom(app, 'どうき')).toBeChecked();
+    await expect(getCheckbox(app, 'どうき')).toBeChecked();
     await saveAndWaitForHome(app);
 
     await tapButton(app, 'History');
     await getCalendarDay(app, 'Mon, 19 Apr').click();
-    await expect(getSymptom(app, 'どうき')).not.toBeChecked();
+    await expect(getCheckbox(app, 'どうき')).not.toBeChecked();
   });
 
   test('a symptom that was typed but not added is saved', async ({ app }) => {
     await getField(app, 'Your own symptom').fill('Dizzy');
     await saveAndWaitForHome(app);
-    await expect(getSymptom(app, 'Dizzy')).toBeChecked();
+    await expect(getCheckbox(app, 'Dizzy')).toBeChecked();
   });
 
   test('a failed save keeps the form', async ({ app, phone }) => {
     await getField(app, 'Note').fill('Long day');
-    await phone.getByLabel('Fail writes').check();
-    await tapButton(app, 'Save');
-    await expect(getText(app, 'Could not save')).toBeVisible();
+    await expectFailedSave(app, phone);
     await expect(getField(app, 'Note')).toHaveValue('Long day');
   });
 
   test('leaving with changes asks first', async ({ app }) => {
-    await getSymptom(app, 'Cramps').click();
+    await getCheckbox(app, 'Cramps').click();
     await tapButton(app, 'Back');
     await expect(getText(app, 'Discard changes?')).toBeVisible();
   });
@@ -148,7 +146,7 @@ test.describe('day editor', () => {
   });
 
   test('an open form keeps its date after midnight', async ({ page, app }) => {
-    await getSymptom(app, 'Cramps').click();
+    await getCheckbox(app, 'Cramps').click();
     await page.clock.fastForward('13:00:00');
     await saveAndWaitForHome(app);
     await tapButton(app, 'History');

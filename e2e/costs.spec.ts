@@ -1,5 +1,6 @@
 import { buildCycle, buildExpense, buildVisit } from '../test/support/records';
 import {
+  chooseOption,
   getButton,
   getField,
   getText,
@@ -15,6 +16,7 @@ import {
   tapRow,
 } from './support/costs';
 import { expect, test } from './support/fixtures';
+import { expectFailedSave } from './support/phone';
 import { countTaps } from './support/tapCounter';
 
 const records = {
@@ -103,7 +105,7 @@ test('Year has a labelled bar for each month', async ({ page, app }) => {
 test('a fiscal year starts in April', async ({ page, app }) => {
   await openCosts(page, records);
   await selectTab(app, 'Year');
-  await app.getByRole('radio', { name: 'Fiscal year' }).click();
+  await chooseOption(app, 'Fiscal year');
   await tapButton(app, 'Previous fiscal year');
   await expect(getFigure(app, 'Total: ¥3,000')).toBeVisible();
 });
@@ -111,14 +113,14 @@ test('a fiscal year starts in April', async ({ page, app }) => {
 test('any date range can be totalled', async ({ page, app }) => {
   await openCosts(page, records);
   await selectTab(app, 'Year');
-  await app.getByRole('radio', { name: 'Any dates' }).click();
+  await chooseOption(app, 'Any dates');
   await getField(app, 'End date').fill('2027-03-05');
   await expect(getFigure(app, 'Total: ¥3,000')).toBeVisible();
 });
 
 test('the breakdown switches to coverage', async ({ page, app }) => {
   await openCosts(page, records);
-  await app.getByRole('radio', { name: 'By coverage' }).click();
+  await chooseOption(app, 'By coverage');
   await expect(getFigure(app, 'Advanced care: ¥5,000')).toBeVisible();
 });
 
@@ -174,9 +176,7 @@ test('a failed save keeps the form', async ({ page, app, phone }) => {
   await openCosts(page);
   await tapButton(app, 'Add cost');
   await getField(app, 'Amount').fill('4200');
-  await phone.getByLabel('Fail writes').check();
-  await tapButton(app, 'Save');
-  await expect(getText(app, 'Could not save')).toBeVisible();
+  await expectFailedSave(app, phone);
   await expect(getField(app, 'Amount')).toHaveValue('4200');
 });
 

@@ -5,6 +5,7 @@ import {
   buildVisit,
 } from '../test/support/records';
 import {
+  chooseOption,
   getButton,
   getField,
   getText,
@@ -13,13 +14,13 @@ import {
   tapButton,
 } from './support/app';
 import {
-  chooseOption,
   getCycleCard,
   getTimelineVisit,
   openCycleDetail,
   startNextCycle,
 } from './support/cycles';
 import { expect, test } from './support/fixtures';
+import { getScheduledReminders, getSharedMessages } from './support/phone';
 import { countTaps } from './support/tapCounter';
 
 const records = {
@@ -30,11 +31,6 @@ const records = {
   ],
   medications: [buildMedication({ name: 'Lutinus', times: ['21:00'] })],
 };
-
-const getReminders = phone =>
-  phone
-    .getByRole('region', { name: 'Scheduled reminders' })
-    .getByRole('listitem');
 
 test.describe('list and form', () => {
   test('a card names a pregnancy loss only as ended', async ({ page, app }) => {
@@ -128,7 +124,9 @@ test.describe('ending a cycle', () => {
     await chooseOption(app, 'Positive');
     await tapButton(app.getByRole('dialog'), 'End cycle');
     await expect(getText(app, '10 – 20 Apr 2027')).toBeVisible();
-    await expect(getReminders(phone)).toContainText(['2027-04-20 21:00']);
+    await expect(getScheduledReminders(phone)).toContainText([
+      '2027-04-20 21:00',
+    ]);
   });
 
   test('stops an unticked medication', async ({ page, app, phone }) => {
@@ -139,7 +137,7 @@ test.describe('ending a cycle', () => {
     await app.getByRole('checkbox', { name: 'Lutinus' }).uncheck();
     await tapButton(app.getByRole('dialog'), 'End cycle');
     await expect(getText(app, 'Lutinus stopped')).toBeVisible();
-    await expect(getReminders(phone)).toHaveCount(0);
+    await expect(getScheduledReminders(phone)).toHaveCount(0);
   });
 
   test('leads to a planned visit that would fall outside it', async ({
@@ -174,8 +172,6 @@ test("a deleted cycle's costs stay in the month total", async ({
 test.describe('sharing a cycle', () => {
   const getPreview = app =>
     app.getByRole('region', { name: 'Message preview' });
-  const getSharedMessage = phone =>
-    phone.getByRole('region', { name: 'Shared' }).getByRole('listitem');
 
   test.beforeEach(async ({ page, app }) => {
     await openApp(page, { records });
@@ -186,7 +182,7 @@ test.describe('sharing a cycle', () => {
   test('the messenger receives the previewed text', async ({ app, phone }) => {
     const previewText = await getPreview(app).textContent();
     await tapButton(app, 'Send via messenger');
-    await expect(getSharedMessage(phone)).toHaveText(`LINE${previewText}`);
+    await expect(getSharedMessages(phone)).toHaveText(`LINE${previewText}`);
   });
 
   test('notes and results go only when switched on', async ({ app, phone }) => {
@@ -195,7 +191,7 @@ test.describe('sharing a cycle', () => {
       .getByRole('switch', { name: 'Include notes and results' })
       .click();
     await tapButton(app, 'Other apps');
-    await expect(getSharedMessage(phone)).toContainText(
+    await expect(getSharedMessages(phone)).toContainText(
       /^System share sheet.*E2 1,480\sFelt dizzy/s,
     );
   });

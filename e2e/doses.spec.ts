@@ -12,6 +12,7 @@ import {
   tapButton,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { tapNotification } from './support/phone';
 import { countTaps } from './support/tapCounter';
 
 const TAKEN_LABEL = 'Taken: Gonal-f 150 IU, 08:00';
@@ -157,11 +158,7 @@ const tapReminderAfterMidnight = async (page, phone) => {
   await openWithMedication(page, '2027-04-20T22:50', { times: ['23:00'] });
   await getButton(phone, 'Fire').waitFor();
   await page.clock.fastForward('01:20:00');
-  await phone
-    .getByRole('region', { name: 'Delivered' })
-    .getByRole('button')
-    .first()
-    .click();
+  await tapNotification(phone);
 };
 
 test("the 23:00 reminder tapped at 00:10 highlights yesterday's dose", async ({

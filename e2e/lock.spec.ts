@@ -12,6 +12,7 @@ import {
   openBackupReview,
 } from './support/backup';
 import { expect, test } from './support/fixtures';
+import { setWritesFailing, tapNotification } from './support/phone';
 
 const records = {
   cycles: [buildCycle()],
@@ -114,7 +115,7 @@ test.describe('with the lock on', () => {
     app,
     phone,
   }) => {
-    await phone.getByLabel('Fail writes').check();
+    await setWritesFailing(phone, true);
     await selectTab(app, 'Settings');
     await tapButton(app, "Partner's name Not set");
     await app.getByRole('textbox').fill('Ren');
@@ -141,10 +142,7 @@ test.describe('with the lock on', () => {
   }) => {
     await lockApp(app, phone);
     await tapButton(phone, 'Fire');
-    await phone
-      .getByRole('region', { name: 'Delivered' })
-      .getByRole('button', { name: 'Gonal-f' })
-      .click();
+    await tapNotification(phone);
     await expectOnlyLockScreen(app);
 
     await unlockApp(app, phone);

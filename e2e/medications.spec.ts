@@ -1,5 +1,7 @@
 import { buildMedication } from '../test/support/records';
 import {
+  chooseOption,
+  fillFields,
   getButton,
   getField,
   getText,
@@ -9,6 +11,7 @@ import {
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { expectFailedSave } from './support/phone';
 import { countTaps } from './support/tapCounter';
 
 const openMeds = async (page, ...medications) => {
@@ -27,9 +30,6 @@ const openFilledForm = async (page, app) => {
 const openEditForm = app =>
   app.getByRole('button', { name: /^Gonal-f/ }).click();
 
-const selectChip = (app, name) =>
-  app.getByRole('radio', { name, exact: true }).click();
-
 const getTakenButtons = app => app.getByRole('button', { name: /^Taken/ });
 
 test('a course with a preset, a length and a later first dose is scheduled as summarized', async ({
@@ -37,8 +37,8 @@ test('a course with a preset, a length and a later first dose is scheduled as su
   app,
 }) => {
   await openFilledForm(page, app);
-  await selectChip(app, '3 a day');
-  await selectChip(app, '20:00');
+  await chooseOption(app, '3 a day');
+  await chooseOption(app, '20:00');
   await getField(app, 'Number of days').fill('10');
   await expect(
     getText(
@@ -61,7 +61,7 @@ test('a course with a preset, a length and a later first dose is scheduled as su
 
 test('a one-off for tomorrow offers no dose today', async ({ page, app }) => {
   await openFilledForm(page, app);
-  await selectChip(app, 'Once');
+  await chooseOption(app, 'Once');
   await getField(app, 'Date').fill('2027-04-21');
   await getField(app, 'Time').fill('21:30');
   await tapButton(app, 'Save');
@@ -74,7 +74,7 @@ test('a one-off whose time has passed is saved only after a confirmation', async
   app,
 }) => {
   await openFilledForm(page, app);
-  await selectChip(app, 'Once');
+  await chooseOption(app, 'Once');
   await getField(app, 'Time').fill('00:30');
   await tapButton(app, 'Save');
   await expect(app.getByRole('alertdialog')).toContainText(
@@ -102,9 +102,8 @@ for (const [frequency, fields, message] of [
     app,
   }) => {
     await openFilledForm(page, app);
-    await selectChip(app, frequency);
-    for (const [label, value] of Object.entries(fields))
-      await getField(app, label).fill(value);
+    await chooseOption(app, frequency);
+    await fillFields(app, fields);
     await expect(getText(app, message)).toBeVisible();
     await expect(getButton(app, 'Save')).toBeDisabled();
   });
@@ -150,9 +149,7 @@ test('a composed name and a custom unit are saved intact', async ({
 
 test('a failed save keeps the form', async ({ page, app, phone }) => {
   await openFilledForm(page, app);
-  await phone.getByLabel('Fail writes').check();
-  await tapButton(app, 'Save');
-  await expect(getText(app, 'Could not save')).toBeVisible();
+  await expectFailedSave(app, phone);
   await expect(getField(app, 'Name')).toHaveValue('Lutinus');
 });
 
@@ -200,7 +197,7 @@ test("a dose change from tomorrow leaves today's dose", async ({
   await openMeds(page, buildMedication());
   await tapButton(app, 'Change dose: Gonal-f');
   await getField(app, 'New dose').fill('225');
-  await selectChip(app, 'Tomorrow');
+  await chooseOption(app, 'Tomorrow');
   await tapButton(app, 'Save');
   await expect(getButton(app, 'Taken: Gonal-f 150 IU, 08:00')).toBeVisible();
   await expect(getText(app, '225 IU from Wed, 21 Apr')).toBeVisible();

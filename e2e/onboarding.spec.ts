@@ -1,12 +1,13 @@
 import {
+  chooseOption,
   getButton,
   getField,
   getText,
   openApp,
   tapButton,
 } from './support/app';
-import { chooseOption } from './support/cycles';
 import { expect, test } from './support/fixtures';
+import { setWritesFailing } from './support/phone';
 
 test.beforeEach(({ page }) => openApp(page, { now: '2027-04-20T12:00' }));
 
@@ -34,7 +35,7 @@ test('skipping the first cycle finishes onboarding across a restart', async ({
 test('a failed write keeps the chosen start date', async ({ app, phone }) => {
   await tapButton(app, 'Continue');
   await getField(app, 'Start date').fill('2027-04-10');
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await tapButton(app, 'Start first cycle');
   await expect(getText(app, 'Could not save')).toBeVisible();
   await expect(getField(app, 'Start date')).toHaveValue('2027-04-10');

@@ -15,6 +15,7 @@ import {
   tapRow,
 } from './support/costs';
 import { expect, test } from './support/fixtures';
+import { setWritesFailing } from './support/phone';
 
 const namedRecords = {
   expenses: [buildExpense({ payee: 'Aoba Clinic' })],
@@ -132,7 +133,7 @@ test('a tick that cannot be stored is reverted', async ({
 }) => {
   await openCosts(page, namedRecords);
   await choosePaperwork(app, 'Tax sheet');
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await app.getByRole('checkbox').click();
   await expect(getText(app, 'Could not save')).toBeVisible();
   await expect(app.getByRole('checkbox')).toBeChecked();
@@ -165,7 +166,7 @@ test('a cancelled save dialog shows no message', async ({
 test('a failed file save says so', async ({ page, app, phone }) => {
   await openCosts(page, namedRecords);
   await choosePaperwork(app, 'Tax sheet');
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await tapButton(app, 'Save tax file');
   await expect(app.getByRole('alert')).toContainText('Could not save the file');
 });

@@ -8,6 +8,11 @@ import {
   tapButton,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import {
+  getDeliveredReminders,
+  getScheduledReminders,
+  tapNotification,
+} from './support/phone';
 import { countTaps } from './support/tapCounter';
 
 const MORNING = '2027-04-20T07:00';
@@ -17,14 +22,8 @@ const WITH_MEDICATION = {
   records: { medications: [buildMedication({ startDate: '2027-04-20' })] },
 };
 
-const listRegionItems = (phone, name) =>
-  phone.getByRole('region', { name }).getByRole('listitem');
-const getScheduled = phone => listRegionItems(phone, 'Scheduled reminders');
-const getDelivered = phone => listRegionItems(phone, 'Delivered');
 const fireNextReminder = phone =>
-  tapButton(getScheduled(phone).first(), 'Fire');
-const tapNotification = phone =>
-  getDelivered(phone).getByRole('button').first().click();
+  tapButton(getScheduledReminders(phone).first(), 'Fire');
 const getTakenStatus = app =>
   app.getByLabel(/Taken at 08:0\d/).filter({ visible: true });
 
@@ -44,7 +43,7 @@ test('acceptance 4: a reminder is scheduled, and its tap leads to Taken', async 
 }) => {
   await openApp(page, WITHOUT_MEDICATION);
   await addMedication(app);
-  await expect(getScheduled(phone)).toHaveText([
+  await expect(getScheduledReminders(phone)).toHaveText([
     /Folic acid.*2027-04-20 08:00 · repeats daily/,
   ]);
   await selectTab(app, 'Costs');
@@ -68,9 +67,11 @@ test('acceptance 5: the next notification has the new name', async ({
     .click();
   await getField(app, 'Name').fill('Rekovelle');
   await tapButton(app, 'Save');
-  await expect(getScheduled(phone)).toHaveText([/Rekovelle/]);
+  await expect(getScheduledReminders(phone)).toHaveText([/Rekovelle/]);
   await fireNextReminder(phone);
-  await expect(getDelivered(phone)).toHaveText([/Rekovelle · 150 IU · 08:00/]);
+  await expect(getDeliveredReminders(phone)).toHaveText([
+    /Rekovelle · 150 IU · 08:00/,
+  ]);
 });
 
 test('acceptance 6: without permission, Meds has a banner and still logs doses', async ({
@@ -83,7 +84,7 @@ test('acceptance 6: without permission, Meds has a banner and still logs doses',
   await selectTab(app, 'Meds');
   await tapButton(app, 'Open settings');
   await expect(phone).toContainText('The app opened the system settings');
-  await expect(getScheduled(phone)).toHaveCount(0);
+  await expect(getScheduledReminders(phone)).toHaveCount(0);
   await app.getByRole('button', { name: /^Taken.*Gonal-f/ }).click();
   await expect(getTakenStatus(app)).toBeVisible();
 });
@@ -99,7 +100,7 @@ test('permission granted after a reload schedules the reminder and removes the b
   await addMedication(app);
   await expect(getText(app, 'Notifications are off')).toBeVisible();
   await getField(phone, 'Allow notifications').check();
-  await expect(getScheduled(phone)).toHaveCount(1);
+  await expect(getScheduledReminders(phone)).toHaveCount(1);
   await expect(getText(app, 'Notifications are off')).toBeHidden();
 });
 
@@ -109,10 +110,10 @@ test('a reminder rings on time, and one tap on it logs the dose', async ({
   phone,
 }) => {
   await openApp(page, WITH_MEDICATION);
-  await expect(getScheduled(phone)).toHaveCount(1);
+  await expect(getScheduledReminders(phone)).toHaveCount(1);
   await page.clock.fastForward('01:00:00');
   const inAppTapCount = await countTaps(page, async () => {
-    await tapButton(getDelivered(phone), 'Taken');
+    await tapButton(getDeliveredReminders(phone), 'Taken');
     await expect(getTakenStatus(app)).toBeVisible();
   });
   expect(inAppTapCount).toBe(0);
@@ -125,12 +126,14 @@ test('a snooze is still scheduled after a reload', async ({
 }) => {
   await openApp(page, WITH_MEDICATION);
   await fireNextReminder(phone);
-  await tapButton(getDelivered(phone), 'Remind me in 10 minutes');
+  await tapButton(getDeliveredReminders(phone), 'Remind me in 10 minutes');
   await expect(
     getText(app, 'You will be reminded in 10 minutes'),
   ).toBeVisible();
   await page.reload();
-  await expect(getScheduled(phone).first()).toContainText('2027-04-20 08:10');
+  await expect(getScheduledReminders(phone).first()).toContainText(
+    '2027-04-20 08:10',
+  );
 });
 
 test('a tapped notification asks before it closes a changed form', async ({
@@ -158,7 +161,7 @@ test('a user who skipped the permission is asked at the first medication', async
   const sheet = app.getByRole('dialog', { name: 'Turn on reminders?' });
   await tapButton(sheet, 'Allow notifications');
   await expect(sheet).toBeHidden();
-  await expect(getScheduled(phone)).toHaveCount(1);
+  await expect(getScheduledReminders(phone)).toHaveCount(1);
 });
 
 test('hiding names changes the preview and the scheduled reminders', async ({
@@ -172,7 +175,7 @@ test('hiding names changes the preview and the scheduled reminders', async ({
     .getByRole('switch', { name: 'Hide medication names in notifications' })
     .click();
   await expect(getText(app, '08:00')).toBeVisible();
-  await expect(getScheduled(phone)).toHaveText([/^Reminder 08:00 /]);
+  await expect(getScheduledReminders(phone)).toHaveText([/^Reminder 08:00 /]);
 });
 
 test('a scheduling failure has its own message, and the medication stays saved', async ({
@@ -188,5 +191,5 @@ test('a scheduling failure has its own message, and the medication stays saved',
   );
   await expect(getButton(app, 'Try again')).toBeVisible();
   await getField(phone, 'Fail scheduling').uncheck();
-  await expect(getScheduled(phone)).toHaveText([/Folic acid/]);
+  await expect(getScheduledReminders(phone)).toHaveText([/Folic acid/]);
 });

@@ -14,7 +14,7 @@ import {
 import { confirmDeleteAll } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
-import { getScheduledReminders } from './support/scheduledReminders';
+import { getScheduledReminders, setWritesFailing } from './support/phone';
 
 const records = {
   cycles: [buildCycle()],
@@ -67,7 +67,7 @@ test('a currency symbol with digits cannot be saved', async ({ app }) => {
 });
 
 test('a failed save keeps the typed name', async ({ app, phone }) => {
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await saveTextSetting(app, "Partner's name", 'Ren');
   await expect(getText(app, 'Could not save')).toBeVisible();
   await expect(app.getByRole('textbox')).toHaveValue('Ren');

@@ -15,6 +15,7 @@ import {
 } from './support/costs';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { getSharedMessages } from './support/phone';
 
 const expenses = [buildExpense({ amount: 100_000 })];
 
@@ -49,7 +50,7 @@ test('shared totals ask for the remainder after a partial repayment', async ({
   await saveAmountForm(app);
   await tapButton(app, 'Share totals');
   await tapButton(app, 'Send via messenger');
-  await expect(phone.getByRole('region', { name: 'Shared' })).toContainText(
+  await expect(getSharedMessages(phone)).toContainText(
     'To even up: ¥20,000, Partner → Me',
   );
 });

@@ -2,6 +2,7 @@ import { getCalendarMonthRange } from '../src/shared/dates/localDate';
 import { buildCycle, buildVisit } from '../test/support/records';
 import { openApp, selectTab, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getSharedMessages } from './support/phone';
 
 const cycles = Array.from({ length: 21 }, (_, index) => {
   const { from, to } = getCalendarMonthRange('2025-01-01', index);
@@ -41,7 +42,7 @@ test('the comparison can be limited to retrieval cycles', async ({ app }) => {
 test('the history is shared as text', async ({ app, phone }) => {
   await tapButton(app, 'Share treatment history');
   await tapButton(app, 'Other apps');
-  await expect(phone.getByRole('region', { name: 'Shared' })).toContainText(
+  await expect(getSharedMessages(phone)).toContainText(
     'IVF × 21\nRetrievals: 1',
   );
 });

@@ -1,6 +1,12 @@
-import { getField, openApp, selectTab, tapButton } from './support/app';
 import {
   chooseOption,
+  fillFields,
+  getField,
+  openApp,
+  selectTab,
+  tapButton,
+} from './support/app';
+import {
   getTimelineVisit,
   openCycleDetail,
   startNextCycle,
@@ -12,11 +18,6 @@ const SCANS = [
   ['2027-02-07', 'ｅ２：６１２、ＬＨ＝３．０', '右14mm×2 左12 内膜7.8'],
   ['2027-02-10', 'E2 1,480 LH 2.1', 'R 18, 16, 14 / L 17 15 EM 9.5'],
 ];
-
-const fillFields = async (app, valuesByLabel) => {
-  for (const [label, value] of Object.entries(valuesByLabel))
-    await getField(app, label).fill(value);
-};
 
 /** Starts and ends on a cycle's detail screen. */
 const addVisit = async (app, date, visitType, fillDetails) => {

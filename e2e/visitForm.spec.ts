@@ -1,6 +1,9 @@
 import { buildCycle, buildVisit } from '../test/support/records';
 import {
+  chooseOption,
+  fillFields,
   getButton,
+  getCheckbox,
   getField,
   getText,
   openApp,
@@ -9,8 +12,10 @@ import {
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { getSharedMessages, setWritesFailing } from './support/phone';
 import { countTaps } from './support/tapCounter';
 import {
+  APRIL_RECORDS,
   MONITORING_RECORDS,
   openLatestCycle,
   openNewVisit,
@@ -18,10 +23,6 @@ import {
   saveVisit,
 } from './support/visits';
 
-const APRIL_RECORDS = { cycles: [buildCycle({ startDate: '2027-04-01' })] };
-
-const getCheckbox = (app, name) =>
-  app.getByRole('checkbox', { name, exact: true });
 const getMonthCosts = app =>
   app.getByRole('button', { name: /^Costs in April/ });
 
@@ -115,9 +116,7 @@ test('a repeat monitoring visit takes 5 taps, and sending it 2 more', async ({
     await tapButton(app, 'Share');
     await tapButton(app, 'Send via messenger');
   });
-  await expect(phone.getByRole('region', { name: 'Shared' })).toContainText(
-    'Cost: ¥4,260',
-  );
+  await expect(getSharedMessages(phone)).toContainText('Cost: ¥4,260');
   expect(entryTapCount).toBeLessThanOrEqual(5);
   expect(shareTapCount).toBeLessThanOrEqual(2);
 });
@@ -130,7 +129,7 @@ test('a whole clinic day takes at most 13 taps', async ({ page, app }) => {
     await tapAndType(getField(app, 'Hormone values'), 'E2 612');
     await tapAndType(getField(app, 'Follicle sizes and lining'), 'R 14');
     await tapAndType(getField(app, 'Cost'), '4260');
-    await app.getByRole('radio', { name: 'Partner' }).click();
+    await chooseOption(app, 'Partner');
     await tapButton(app, 'Pharmacy');
     await expect(getField(app, 'Medication cost')).toBeFocused();
     await page.keyboard.type('1800');
@@ -143,7 +142,7 @@ test('a whole clinic day takes at most 13 taps', async ({ page, app }) => {
 
 test('the payer is carried to a further cost line', async ({ page, app }) => {
   await openNewVisit(page);
-  await app.getByRole('radio', { name: 'Partner' }).click();
+  await chooseOption(app, 'Partner');
   await tapButton(app, 'Pharmacy');
   await expect(
     app
@@ -188,10 +187,10 @@ test('a failed write shows "Could not save", and the same form saves afterwards'
 }) => {
   await openNewVisit(page, APRIL_RECORDS);
   await getField(app, 'Cost').fill('4260');
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await tapButton(app, 'Save');
   await expect(app.getByRole('alert')).toHaveText('Could not save');
-  await phone.getByLabel('Fail writes').uncheck();
+  await setWritesFailing(phone, false);
   await saveVisit(app);
   await expect(getMonthCosts(app)).toContainText('¥4,260');
 });
@@ -225,8 +224,7 @@ test('a reload keeps every field of a saved visit', async ({ page, app }) => {
     'More procedures',
   ])
     await tapButton(app, name);
-  for (const [label, value] of Object.entries(values))
-    await getField(app, label).fill(value);
+  await fillFields(app, values);
   await getField(app, 'Your own procedure').fill('PRP');
   await tapButton(app, 'Add');
   await saveVisit(app);
@@ -236,54 +234,6 @@ test('a reload keeps every field of a saved visit', async ({ page, app }) => {
   for (const [label, value] of Object.entries(values))
     await expect(getField(app, label)).toHaveValue(value);
   await expect(getCheckbox(app, 'PRP')).toBeChecked();
-});
-
-test('a prescription added to Meds is scheduled at the time that was shown', async ({
-  page,
-  app,
-  phone,
-}) => {
-  await openNewVisit(page, {
-    ...APRIL_RECORDS,
-    preferences: [{ id: 'notificationsEnabled', value: true }],
-  });
-  await tapButton(app, 'Prescribed medications');
-  await getField(app, 'Name').fill('gon');
-  await tapButton(app, 'Gonal-f');
-  await getField(app, 'Dose').fill('225');
-  await app.getByRole('switch', { name: 'Add to Meds' }).click();
-  await getField(app, 'Time').fill('21:00');
-  await saveVisit(app);
-  await expect(
-    phone.getByRole('region', { name: 'Scheduled reminders' }),
-  ).toContainText('Gonal-f · 225 IU · 21:00');
-});
-
-test('switching off an invalid schedule enables Save', async ({
-  page,
-  app,
-}) => {
-  await openNewVisit(page);
-  await tapButton(app, 'Prescribed medications');
-  await getField(app, 'Name').fill('Clomid');
-  await app.getByRole('switch', { name: 'Add to Meds' }).click();
-  await getField(app, 'End date').fill('2027-04-01');
-  await expect(getButton(app, 'Save')).toBeDisabled();
-  await app.getByRole('switch', { name: 'Add to Meds' }).click();
-  await expect(getButton(app, 'Save')).toBeEnabled();
-});
-
-test('clearing every field of a prescription enables Save', async ({
-  page,
-  app,
-}) => {
-  await openNewVisit(page);
-  await tapButton(app, 'Prescribed medications');
-  await getField(app, 'Dose').fill('1');
-  await tapButton(app, 'Save');
-  await expect(getButton(app, 'Save')).toBeDisabled();
-  await getField(app, 'Dose').clear();
-  await expect(getButton(app, 'Save')).toBeEnabled();
 });
 
 test('a new visit on the day of an appointment offers to fill in that appointment', async ({

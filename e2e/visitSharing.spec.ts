@@ -1,13 +1,11 @@
 import { getField, openApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getSharedMessages } from './support/phone';
 import {
   MONITORING_RECORDS,
   openNewVisit,
   openStoredVisit,
 } from './support/visits';
-
-const getSharedMessages = phone =>
-  phone.getByRole('region', { name: 'Shared' }).getByRole('listitem');
 
 const sendStoredVisit = async app => {
   await openStoredVisit(app, 3);

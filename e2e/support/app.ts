@@ -31,3 +31,14 @@ export const getField = (scope, label) =>
 
 export const getText = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
+
+export const chooseOption = (scope, name) =>
+  scope.getByRole('radio', { name, exact: true }).click();
+
+export const getCheckbox = (app, name) =>
+  app.getByRole('checkbox', { name, exact: true });
+
+export const fillFields = async (app, valuesByLabel) => {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(app, label).fill(value);
+};

@@ -1,4 +1,4 @@
-import { getField, openApp, selectTab, tapButton } from './app';
+import { chooseOption, getField, openApp, selectTab, tapButton } from './app';
 
 export const openCosts = async (page, records = {}) => {
   await openApp(page, { records });
@@ -32,8 +32,7 @@ export const addCost = async (
     await app.getByRole('checkbox', { name: 'Subsidy-eligible' }).check();
   if (payee || patient) await tapRow(app, 'Payee and coverage');
   if (payee) await getField(app, 'Payee').fill(payee);
-  if (patient)
-    await app.getByRole('radio', { name: patient, exact: true }).click();
+  if (patient) await chooseOption(app, patient);
   await saveAmountForm(app);
 };
 

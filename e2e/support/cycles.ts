@@ -1,7 +1,4 @@
-import { getField, selectTab, tapButton } from './app';
-
-export const chooseOption = (scope, name) =>
-  scope.getByRole('radio', { name, exact: true }).click();
+import { chooseOption, getField, selectTab, tapButton } from './app';
 
 export const getCycleCard = (app, cycleNumber) =>
   app.getByRole('button', {

@@ -19,6 +19,10 @@ export const MONITORING_RECORDS = {
   ],
 };
 
+export const APRIL_RECORDS = {
+  cycles: [buildCycle({ startDate: '2027-04-01' })],
+};
+
 export const openNewVisit = async (page, records = MONITORING_RECORDS) => {
   await openApp(page, { records });
   await tapButton(page, 'Add visit');

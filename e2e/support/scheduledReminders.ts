@@ -1,4 +1,0 @@
-export const getScheduledReminders = phone =>
-  phone
-    .getByRole('region', { name: 'Scheduled reminders' })
-    .getByRole('listitem');
