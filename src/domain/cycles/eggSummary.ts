@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { EmbryoEntry, EmbryoStatus, Visit } from '../records/visit';
-import { isPlannedVisit } from '../visits/plannedVisit';
+import { listAttendedVisits } from '../visits/plannedVisit';
 
 export const EGG_STAGES = [
   'retrieved',
@@ -28,7 +28,7 @@ export const summarizeEggs = (
   visits: readonly VisitWithEmbryos[],
   today: LocalDate,
 ): EggSummary => {
-  const attendedVisits = visits.filter(visit => !isPlannedVisit(visit, today));
+  const attendedVisits = listAttendedVisits(visits, today);
   const embryoEntries = attendedVisits.flatMap(visit => visit.embryoEntries);
   const sumEmbryos = (status: EmbryoStatus): number | null =>
     sumCounts(

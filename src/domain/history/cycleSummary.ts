@@ -11,7 +11,7 @@ import {
 } from '../records/cycle';
 import type { EmbryoEntry, VisitType } from '../records/visit';
 import { summarizeResults, type ResultSummary } from '../results/resultSeries';
-import { isPlannedVisit } from '../visits/plannedVisit';
+import { listAttendedVisits } from '../visits/plannedVisit';
 
 export type VisitSummary = ResultSummary & {
   retrievalCount: number;
@@ -25,7 +25,7 @@ export const summarizeVisits = (
   visits: readonly VisitWithEmbryos[],
   today: LocalDate,
 ): VisitSummary => {
-  const attendedVisits = visits.filter(visit => !isPlannedVisit(visit, today));
+  const attendedVisits = listAttendedVisits(visits, today);
   const countVisits = (type: VisitType): number =>
     attendedVisits.filter(({ visitType }) => visitType === type).length;
   return {

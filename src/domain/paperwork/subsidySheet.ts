@@ -3,7 +3,7 @@ import { getDateExtent } from '../costs/period';
 import { calculateTotals, sumAmounts, type CostTotals } from '../costs/totals';
 import type { Expense } from '../records/money';
 import type { Visit } from '../records/visit';
-import { isPlannedVisit } from '../visits/plannedVisit';
+import { listAttendedVisits } from '../visits/plannedVisit';
 import { groupByPayee } from './groupByPayee';
 
 export type SubsidySheet = {
@@ -21,7 +21,7 @@ export const buildSubsidySheet = (
   today: LocalDate,
 ): SubsidySheet => {
   const eligibleExpenses = expenses.filter(expense => expense.subsidyEligible);
-  const attendedVisits = visits.filter(visit => !isPlannedVisit(visit, today));
+  const attendedVisits = listAttendedVisits(visits, today);
   const visitDates = [
     ...new Set(attendedVisits.map(({ date }) => date)),
   ].sort();

@@ -7,3 +7,8 @@ export const isPlannedVisit = (
   today: LocalDate,
 ): boolean =>
   visit.date > today || (visit.date === today && visit.isAppointment);
+
+export const listAttendedVisits = <Row extends Visit>(
+  visits: readonly Row[],
+  today: LocalDate,
+): Row[] => visits.filter(visit => !isPlannedVisit(visit, today));

@@ -3,7 +3,7 @@ import {
   isPlannedEntry,
   type TimelineEntry,
 } from '../../domain/cycles/timeline';
-import { isPlannedVisit } from '../../domain/visits/plannedVisit';
+import { listAttendedVisits } from '../../domain/visits/plannedVisit';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { joinParts, type Formatter } from '../localisation/formatter';
@@ -40,8 +40,7 @@ export const buildCycleShareText = (
     ),
     t('cycles.share.total', { amount: formatMoney(totalCost) }),
     joinParts(...formatEggCounts(formatter, eggs)),
-    ...visits
-      .filter(visit => !isPlannedVisit(visit, today))
+    ...listAttendedVisits(visits, today)
       .flatMap(visit => visit.embryoEntries)
       .map(entry => formatEmbryoWithStatus(formatter, entry)),
     medicationNames.length > 0 &&

@@ -2,7 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getCycleDay } from '../../domain/cycles/cycleDay';
 import type { Cycle, CycleOutcome } from '../../domain/records/cycle';
 import type { Visit } from '../../domain/records/visit';
-import { isPlannedVisit } from '../../domain/visits/plannedVisit';
+import {
+  isPlannedVisit,
+  listAttendedVisits,
+} from '../../domain/visits/plannedVisit';
 import type { Tables } from '../../services/storage/repository';
 import { countDaysBetween, type LocalDate } from '../../shared/dates/localDate';
 import { readCycleByDate } from '../cycles/readCycleByDate';
@@ -37,7 +40,7 @@ const readDaysSinceTransfer = async (
     orderBy: ['date'],
     descending: true,
   });
-  const latestTransfer = transfers.find(visit => !isPlannedVisit(visit, today));
+  const [latestTransfer] = listAttendedVisits(transfers, today);
   return latestTransfer ? countDaysBetween(latestTransfer.date, today) : null;
 };
 
