@@ -22,6 +22,11 @@ export const findCycleByDate = (
   date: LocalDate,
 ): Cycle | null => cycles.find(cycle => isDateInCycle(cycle, date)) ?? null;
 
+export const findCycleIdByDate = (
+  cycles: readonly Cycle[],
+  date: LocalDate,
+): string | null => findCycleByDate(cycles, date)?.id ?? null;
+
 /** An open cycle runs through `today`, and covers at least its start date. */
 export const getCycleRange = (
   { startDate, endDate }: Pick<Cycle, 'startDate' | 'endDate'>,

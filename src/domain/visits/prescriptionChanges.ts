@@ -1,4 +1,4 @@
-import { findCycleByDate } from '../cycles/cycleDay';
+import { findCycleIdByDate } from '../cycles/cycleDay';
 import { createMedication } from '../medications/createMedication';
 import { createSaveChange, type Change } from '../records/changes';
 import type { Cycle } from '../records/cycle';
@@ -35,7 +35,7 @@ export const createPrescriptionChanges = (
       null;
     if (medicationId === null && schedule !== null && fields.dose !== null) {
       medicationId = createId();
-      const cycleId = findCycleByDate(cycles, schedule.startDate)?.id ?? null;
+      const cycleId = findCycleIdByDate(cycles, schedule.startDate);
       const medication = createMedication(
         { ...fields, id: medicationId, dose: fields.dose, schedule, cycleId },
         now,

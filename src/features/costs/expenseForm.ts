@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { findCycleByDate } from '../../domain/cycles/cycleDay';
+import { findCycleIdByDate } from '../../domain/cycles/cycleDay';
 import type { Cycle } from '../../domain/records/cycle';
 import {
   EXPENSE_CATEGORIES,
@@ -10,6 +10,7 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import type { Tables } from '../../services/storage/repository';
 import { toLocalDate, type LocalDate } from '../../shared/dates/localDate';
+import { readCyclesNewestFirst } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
 import type { ExpenseFields } from './expenseActions';
 import {
@@ -19,7 +20,6 @@ import {
   type MoneyFormSchema,
   type WithAmountText,
 } from './inputSchemas';
-import { readCyclesNewestFirst } from './readCyclesNewestFirst';
 import { readDefaultPayee } from './readDefaultPayee';
 
 type ExpenseFormTables = Tables<'cycles' | 'visits' | 'expenses'>;
@@ -46,11 +46,6 @@ export const createExpenseFormSchema = (
       payee: payeeInputSchema,
       note: noteInputSchema,
     });
-
-export const findCycleIdByDate = (
-  cycles: readonly Cycle[],
-  date: LocalDate,
-): string | null => findCycleByDate(cycles, date)?.id ?? null;
 
 const readDefaultPayees = async (
   tables: ExpenseFormTables,

@@ -6,6 +6,7 @@ import {
   type Reimbursement,
 } from '../../domain/records/money';
 import type { LocalDate } from '../../shared/dates/localDate';
+import { readCyclesNewestFirst } from '../cycles/readCycles';
 import type { Action } from '../data/action';
 import { useStoredQuery } from '../data/useStoredQuery';
 import {
@@ -14,7 +15,6 @@ import {
   type MoneyFormSchema,
   type WithAmountText,
 } from './inputSchemas';
-import { readCyclesNewestFirst } from './readCyclesNewestFirst';
 
 export type ReimbursementFormData = {
   stored: Reimbursement | null;

@@ -1,38 +1,13 @@
 import { getUnitRange, type CostPeriod } from '../../domain/costs/period';
-import type { Cycle } from '../../domain/records/cycle';
 import type { Tables } from '../../services/storage/repository';
 import { shiftDate, type LocalDate } from '../../shared/dates/localDate';
+import { readEarliestCycle, readLatestCycle } from '../cycles/readCycles';
 import type { CostSelection } from './costPeriodSlice';
 
 export type ResolvedPeriod = {
   period: CostPeriod;
   previousCycleId?: string;
   nextCycleId?: string;
-};
-
-const readLatestCycle = async (
-  { cycles }: Tables<'cycles'>,
-  to: LocalDate,
-): Promise<Cycle | null> => {
-  const [cycle] = await cycles.list({
-    where: { startDate: { to } },
-    orderBy: ['startDate'],
-    descending: true,
-    limit: 1,
-  });
-  return cycle ?? null;
-};
-
-const readEarliestCycle = async (
-  { cycles }: Tables<'cycles'>,
-  from: LocalDate,
-): Promise<Cycle | null> => {
-  const [cycle] = await cycles.list({
-    where: { startDate: { from } },
-    orderBy: ['startDate'],
-    limit: 1,
-  });
-  return cycle ?? null;
 };
 
 const resolveCyclePeriod = async (

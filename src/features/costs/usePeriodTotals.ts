@@ -8,8 +8,8 @@ import {
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { useToday } from '../clock/useClock';
+import { readCyclesNewestFirst } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
-import { readCyclesNewestFirst } from './readCyclesNewestFirst';
 
 type PeriodTotal = { period: CostPeriod; total: number };
 

@@ -8,7 +8,7 @@ import {
 } from '../../domain/visits/plannedVisit';
 import type { Tables } from '../../services/storage/repository';
 import { countDaysBetween, type LocalDate } from '../../shared/dates/localDate';
-import { readCycleByDate } from '../cycles/readCycleByDate';
+import { readCycleByDate, readEarliestCycle } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
 
 export type CycleStatus =
@@ -56,11 +56,7 @@ const readCycleStatus = async (
       cycleDay: getCycleDay(cycle, today),
       daysSinceTransfer: await readDaysSinceTransfer(tables, cycle, today),
     };
-  const [upcomingCycle] = await tables.cycles.list({
-    where: { startDate: { from: today } },
-    orderBy: ['startDate'],
-    limit: 1,
-  });
+  const upcomingCycle = await readEarliestCycle(tables, today);
   if (upcomingCycle) return { kind: 'upcoming', cycle: upcomingCycle };
   return {
     kind: (await tables.cycles.count()) > 0 ? 'betweenCycles' : 'noCycle',

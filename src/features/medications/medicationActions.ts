@@ -23,7 +23,7 @@ import {
   medicationSchema,
   type Medication,
 } from '../../domain/records/medication';
-import { readCycleByDate } from '../cycles/readCycleByDate';
+import { readCycleByDate } from '../cycles/readCycles';
 import type { Action, ActionContext } from '../data/action';
 import {
   readMedicationWithLogs,

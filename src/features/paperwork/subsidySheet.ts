@@ -10,7 +10,7 @@ import type { DateRange, LocalDate } from '../../shared/dates/localDate';
 import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { useToday } from '../clock/useClock';
 import { formatAmountLine, formatCoverage } from '../costs/costWording';
-import { readCyclesNewestFirst } from '../costs/readCyclesNewestFirst';
+import { readCyclesNewestFirst } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
 import type { Formatter } from '../localisation/formatter';
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { COVERAGE_KEYS } from '../../domain/costs/totals';
+import { findCycleIdByDate } from '../../domain/cycles/cycleDay';
 import {
   EXPENSE_CATEGORIES,
   type ExpenseCategory,
@@ -14,7 +15,6 @@ import {
 } from '../../features/costs/costWording';
 import type { ExpenseFields } from '../../features/costs/expenseActions';
 import {
-  findCycleIdByDate,
   type ExpenseFormData,
   type ExpenseFormValues,
 } from '../../features/costs/expenseForm';
