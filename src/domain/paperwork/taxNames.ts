@@ -1,5 +1,8 @@
 import { group } from 'd3-array';
-import { createRequiredTextSchema } from '../../shared/validation/schemas';
+import {
+  createRequiredTextSchema,
+  findValidationError,
+} from '../../shared/validation/schemas';
 import { PEOPLE, type Person } from '../records/fields';
 import type { Expense, ExpenseCategory } from '../records/money';
 
@@ -27,8 +30,10 @@ export const getTaxNameError = ({
   kind,
   text,
 }: Pick<TaxName, 'kind' | 'text'>): string | undefined =>
-  (kind === 'person' ? legalNameSchema : payeeSchema).safeParse(text.trim())
-    .error?.issues[0]?.message;
+  findValidationError(
+    kind === 'person' ? legalNameSchema : payeeSchema,
+    text.trim(),
+  );
 
 export const isInvalidTaxName = (name: TaxName): boolean =>
   getTaxNameError(name) !== undefined;

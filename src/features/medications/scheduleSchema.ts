@@ -13,6 +13,7 @@ import {
   createNumberInputSchema,
   createNumberSchema,
   createOptionalNumberInputSchema,
+  findValidationError,
   localDateSchema,
 } from '../../shared/validation/schemas';
 import { scheduleDraftShape, type ScheduleDraft } from './scheduleDraft';
@@ -36,9 +37,6 @@ const dayCountSchema = createOptionalNumberInputSchema(
   createNumberSchema(1, 999),
 );
 
-const findIssue = (schema: z.ZodTypeAny, value: unknown): string | undefined =>
-  schema.safeParse(value).error?.issues[0]?.message;
-
 export const resolveEndDate = (draft: ScheduleDraft): LocalDate | null => {
   if (draft.frequency === 'once') return draft.startDate;
   const dayCount = dayCountSchema.safeParse(draft.dayCountText).data;
@@ -50,7 +48,7 @@ const findEndDateError = (draft: ScheduleDraft): string | undefined => {
   if (endDate === null) return undefined;
   return endDate < draft.startDate
     ? 'endBeforeStart'
-    : findIssue(localDateSchema, endDate);
+    : findValidationError(localDateSchema, endDate);
 };
 
 const findWeekdaysError = (draft: ScheduleDraft): string | undefined => {
@@ -68,20 +66,20 @@ const findWeekdaysError = (draft: ScheduleDraft): string | undefined => {
 
 /** A validation code for each invalid field. Fields that the frequency hides are not checked. */
 export const findScheduleErrors = (draft: ScheduleDraft): ScheduleErrors => {
-  const startDate = findIssue(localDateSchema, draft.startDate);
+  const startDate = findValidationError(localDateSchema, draft.startDate);
   if (draft.frequency === 'once') return { startDate };
   const distinctTimes = new Set(draft.slots.map(({ time }) => time));
   return {
     startDate,
     intervalText:
       draft.frequency === 'interval'
-        ? findIssue(intervalSchema, draft.intervalText)
+        ? findValidationError(intervalSchema, draft.intervalText)
         : undefined,
     weekdays: findWeekdaysError(draft),
     slots:
       distinctTimes.size < draft.slots.length ? 'duplicateTime' : undefined,
     endDate: findEndDateError(draft),
-    dayCountText: findIssue(dayCountSchema, draft.dayCountText),
+    dayCountText: findValidationError(dayCountSchema, draft.dayCountText),
   };
 };
 

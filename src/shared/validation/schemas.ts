@@ -72,3 +72,9 @@ export const createOptionalNumberInputSchema = (
     .string()
     .transform(text => (text.trim() === '' ? null : text))
     .pipe(createNumberInputSchema(parseNumber, valueSchema).nullable());
+
+/** The message of the first issue, or undefined when `value` is valid. */
+export const findValidationError = (
+  schema: z.ZodTypeAny,
+  value: unknown,
+): string | undefined => schema.safeParse(value).error?.issues[0]?.message;
