@@ -27,6 +27,16 @@ export const getOneOffInstant = ({
     ? toInstant(startDate, slots[0]!.time).toISOString()
     : null;
 
+/** Whether saving `schedule` would add a one-off before `now`, or move the `stored` one there. */
+export const isNewPastOneOff = (
+  schedule: Schedule,
+  stored: Medication | undefined,
+  now: Date,
+): boolean => {
+  const onceAt = getOneOffInstant(schedule);
+  return onceAt !== null && onceAt !== stored?.onceAt && new Date(onceAt) < now;
+};
+
 export const createMedication = (
   {
     schedule,

@@ -5,6 +5,7 @@ import {
 } from '../../domain/medications/nameSuggestions';
 import type { MedicationWithLogs } from '../../domain/medications/reviseMedication';
 import type { Medication } from '../../domain/records/medication';
+import { normalizeSearchText } from '../../shared/text/normalizeSearchText';
 import { useToday } from '../clock/useClock';
 import { useStoredQuery } from '../data/useStoredQuery';
 import { useFormatter } from '../localisation/useFormatter';
@@ -57,3 +58,14 @@ export const useNameSuggestions = (text: string): NameSuggestion[] => {
   });
   return suggestMedicationNames(text, history, language);
 };
+
+/** Another running medication whose name equals `name`, ignoring case, width and kana. */
+export const useRunningDuplicate = (
+  name: string,
+  excludedId?: string,
+): Medication | undefined =>
+  useRunningMedications().data?.find(
+    medication =>
+      medication.id !== excludedId &&
+      normalizeSearchText(medication.name) === normalizeSearchText(name.trim()),
+  );

@@ -3,8 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import type { MedicationFormApi } from '../../../features/medications/medicationForm';
-import { useRunningMedications } from '../../../features/medications/useMedications';
-import { normalizeSearchText } from '../../../shared/text/normalizeSearchText';
+import { useRunningDuplicate } from '../../../features/medications/useMedications';
 import { Card, CardSection, Divider } from '../../../shared/ui/Card';
 import { FormTextField } from '../../../shared/ui/fields/FormTextField';
 import { Notice } from '../../../shared/ui/Notice';
@@ -25,11 +24,7 @@ const NameHints = ({
 }: MedicationDetailsCardProps): ReactNode => {
   const { t } = useFormatter();
   const text = useWatch({ control: form.control, name: 'name' });
-  const duplicate = useRunningMedications().data?.find(
-    ({ id, name }) =>
-      id !== medicationId &&
-      normalizeSearchText(name) === normalizeSearchText(text.trim()),
-  );
+  const duplicate = useRunningDuplicate(text, medicationId);
   return (
     <>
       <NameSuggestions

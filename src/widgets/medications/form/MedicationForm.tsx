@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
-  getOneOffInstant,
+  isNewPastOneOff,
   type Schedule,
 } from '../../../domain/medications/createMedication';
 import {
@@ -70,12 +70,8 @@ export const MedicationForm = ({
 
   // A one-off in the past is usually a wrong date, such as today's for "tonight at 00:30".
   const confirmSchedule = async (schedule: Schedule): Promise<boolean> => {
-    const onceAt = getOneOffInstant(schedule);
-    const isNewlyInPast =
-      onceAt !== null &&
-      onceAt !== stored?.medication.onceAt &&
-      new Date(onceAt) < clock.getNow();
-    if (!isNewlyInPast) return true;
+    if (!isNewPastOneOff(schedule, stored?.medication, clock.getNow()))
+      return true;
     return requestConfirmation({
       title: t('medications.pastOneOff.title'),
       message: t('medications.pastOneOff.message', {

@@ -3,10 +3,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import { createScheduleDraft } from '../../../features/medications/scheduleDraft';
-import { useRunningMedications } from '../../../features/medications/useMedications';
+import { useRunningDuplicate } from '../../../features/medications/useMedications';
 import { useVisitForm } from '../../../features/visits/VisitFormContext';
 import { isBlankPrescription } from '../../../features/visits/visitFormValues';
-import { normalizeSearchText } from '../../../shared/text/normalizeSearchText';
 import { CardSection } from '../../../shared/ui/Card';
 import { FormTextField } from '../../../shared/ui/fields/FormTextField';
 import { SwitchField } from '../../../shared/ui/fields/SwitchField';
@@ -23,10 +22,7 @@ type DuplicateWarningProps = { name: string };
 /** Scheduling a refill of a running medication would double its reminders. */
 const DuplicateWarning = ({ name }: DuplicateWarningProps): ReactNode => {
   const { t } = useFormatter();
-  const duplicate = useRunningMedications().data?.find(
-    medication =>
-      normalizeSearchText(medication.name) === normalizeSearchText(name.trim()),
-  );
+  const duplicate = useRunningDuplicate(name);
   return (
     duplicate && (
       <CardSection>
