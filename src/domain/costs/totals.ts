@@ -12,6 +12,7 @@ import {
   type Expense,
   type ExpenseCategory,
 } from '../records/money';
+import { getDateExtent, type CostPeriod } from './period';
 
 export type Subtotal<Key> = { key: Key; amount: number };
 export type AmountByPerson = Record<Person, number>;
@@ -73,4 +74,15 @@ export const sumByMonth = (
     monthStart = getCalendarMonthRange(monthStart, 1).from;
   }
   return subtotals;
+};
+
+/** A custom range can span centuries, so its chart starts and ends at its expenses. */
+export const listChartMonths = (
+  period: CostPeriod,
+  expenses: readonly Expense[],
+): Subtotal<LocalDate>[] => {
+  if (period.kind === 'month' || period.kind === 'cycle') return [];
+  const extent = getDateExtent(expenses.map(({ date }) => date));
+  if (extent === null) return [];
+  return sumByMonth(expenses, period.kind === 'range' ? extent : period.range);
 };

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getDateExtent } from '../../domain/costs/period';
-import { sumByMonth, type Subtotal } from '../../domain/costs/totals';
+import { listChartMonths } from '../../domain/costs/totals';
 import { YEAR_BASES } from '../../features/costs/costPeriodSlice';
 import type { CostReport } from '../../features/costs/costReport';
 import { useCostSelection } from '../../features/costs/useCostSelection';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import type { LocalDate } from '../../shared/dates/localDate';
 import { Card, CardSection } from '../../shared/ui/Card';
 import { ChoiceChips } from '../../shared/ui/ChoiceChips';
 import { AmountRow } from './AmountRow';
@@ -14,17 +12,6 @@ import { CostBreakdown } from './CostBreakdown';
 import { HeadlineAmount } from './HeadlineAmount';
 import { MonthlyChart } from './MonthlyChart';
 import { PeriodSelector } from './PeriodSelector';
-
-/** A custom range can span centuries, so its chart starts and ends at its expenses. */
-const listChartMonths = ({
-  period,
-  expenses,
-}: CostReport): Subtotal<LocalDate>[] => {
-  if (period.kind === 'month' || period.kind === 'cycle') return [];
-  const extent = getDateExtent(expenses.map(({ date }) => date));
-  if (extent === null) return [];
-  return sumByMonth(expenses, period.kind === 'range' ? extent : period.range);
-};
 
 type TotalsCardProps = { report: CostReport };
 
@@ -55,7 +42,7 @@ export const TotalsCard = ({ report }: TotalsCardProps): ReactNode => {
           caption={`${t('costs.subsidyEligible')} ${formatMoney(totals.eligible)}`}
         />
       </CardSection>
-      <MonthlyChart months={listChartMonths(report)} />
+      <MonthlyChart months={listChartMonths(report.period, report.expenses)} />
       <CostBreakdown totals={totals} />
       {received > 0 && (
         <CardSection>
