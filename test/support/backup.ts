@@ -11,7 +11,7 @@ export const PASSPHRASE = 'paper string こより';
 const ignoreProgress = () => undefined;
 
 /** Web Crypto with one PBKDF2 iteration, for tests that open hundreds of files. */
-export const FAST_CRYPTOGRAPHY = {
+const FAST_CRYPTOGRAPHY = {
   ...loadWebCryptography(),
   subtle: {
     importKey: (...args) => crypto.subtle.importKey(...args),

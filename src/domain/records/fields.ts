@@ -4,7 +4,7 @@ import {
   createTextSchema,
 } from '../../shared/validation/schemas';
 
-export const SHORT_TEXT_MAX_LENGTH = 100;
+const SHORT_TEXT_MAX_LENGTH = 100;
 export const LONG_TEXT_MAX_LENGTH = 10_000;
 export const MAX_AMOUNT = 9_999_999;
 

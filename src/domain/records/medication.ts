@@ -97,8 +97,6 @@ export const doseLogSchema = z.object({
 });
 
 export type Regimen = z.infer<typeof regimenSchema>;
-export type Frequency = Regimen['frequency'];
 export type Medication = z.infer<typeof medicationSchema>;
 export type MedicationRoute = Medication['route'];
 export type DoseLog = z.infer<typeof doseLogSchema>;
-export type DoseStatus = DoseLog['status'];

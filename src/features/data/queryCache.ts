@@ -8,7 +8,6 @@ export const createQueryClient = (): QueryClient =>
     defaultOptions: {
       // Data is local: it is available offline and changes only through actions.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always' },
     },
   });
 

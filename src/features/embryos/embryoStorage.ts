@@ -10,11 +10,7 @@ import type { LocalDate } from '../../shared/dates/localDate';
 import { useToday } from '../clock/useClock';
 import { useStoredQuery } from '../data/useStoredQuery';
 
-export const EMBRYO_STORAGE_TABLES = [
-  'embryoEntries',
-  'visits',
-  'cycles',
-] as const;
+const EMBRYO_STORAGE_TABLES = ['embryoEntries', 'visits', 'cycles'] as const;
 
 export type StoredEmbryoWithCycle = StoredEmbryo & { cycle: Cycle };
 

@@ -3,7 +3,7 @@ import { BackupError } from './backupError';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTE_COUNT = 50_000_000;
 export const SALT_BYTE_COUNT = 16;
 export const NONCE_BYTE_COUNT = 12;

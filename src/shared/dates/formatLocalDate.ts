@@ -14,7 +14,6 @@ const PATTERNS = {
   weekdayDayMonth: { en: 'EEE, d MMM', ja: 'M月d日(EEE)' },
   full: { en: 'EEE, d MMM yyyy', ja: 'yyyy年M月d日(EEE)' },
   monthNarrow: { en: 'MMMMM', ja: 'M' },
-  monthShort: { en: 'MMM', ja: 'M月' },
   month: { en: 'MMMM', ja: 'M月' },
   monthYear: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
   year: { en: 'yyyy', ja: 'yyyy年' },
