@@ -21,7 +21,7 @@ import { createDraftDeleteChange } from '../visits/visitDrafts';
 /** A change to a cycle stops only the medications that the user chose. */
 type MedicationChoice = { stoppedMedicationIds?: readonly string[] };
 
-const readStopChanges = async (
+const prepareStopChanges = async (
   { repository, now }: ActionContext,
   medicationIds: readonly string[] = [],
 ): Promise<Change[]> => {
@@ -42,7 +42,7 @@ export const saveCycle: Action<
   const [cycles, visits, stopChanges] = await Promise.all([
     repository.cycles.list(),
     repository.visits.list({ where: { cycleId: cycle.id } }),
-    readStopChanges(context, stoppedMedicationIds),
+    prepareStopChanges(context, stoppedMedicationIds),
   ]);
   const error = findCycleError(cycle, cycles, visits);
   if (error) return error;
@@ -66,7 +66,7 @@ export const startNextCycle: Action<
       repository.visits.list({ where }),
       repository.expenses.list({ where }),
       repository.medications.list({ where }),
-      readStopChanges(context, stoppedMedicationIds),
+      prepareStopChanges(context, stoppedMedicationIds),
     ]);
   const otherCycles = cycles.filter(({ id }) => id !== transition.previous.id);
   const error =
@@ -100,7 +100,7 @@ export const deleteCycle: Action<
     repository.cycles.list(),
     repository.visits.list({ where: { cycleId } }),
     repository.reimbursements.list({ where: { cycleId } }),
-    readStopChanges(context, stoppedMedicationIds),
+    prepareStopChanges(context, stoppedMedicationIds),
   ]);
   const cycle = cycles.find(({ id }) => id === cycleId);
   if (!cycle) return;

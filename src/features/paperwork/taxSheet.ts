@@ -70,7 +70,7 @@ export const setTaxIncluded: Action<{
     await repository.expenses.save({ ...expense, taxIncluded });
 };
 
-const createNameChanges = async (
+const prepareNameChanges = async (
   { expenses }: Tables<'expenses'>,
   name: TaxName,
 ): Promise<Change[]> => {
@@ -89,7 +89,7 @@ export const saveTaxNames: Action<readonly TaxName[]> = async (
   names,
 ) => {
   const changes = await Promise.all(
-    names.map(name => createNameChanges(repository, name)),
+    names.map(name => prepareNameChanges(repository, name)),
   );
   await repository.commit(changes.flat());
 };
