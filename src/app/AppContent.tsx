@@ -1,9 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../domain/records/settings';
+import { DEFAULT_SETTINGS } from '../domain/records/settings';
 import { useIsAppLocked } from '../features/lock/useAppLock';
 import { readSettings } from '../features/settings/readSettings';
 import { resetUiState } from '../features/store/store';
@@ -18,8 +15,6 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { StackNavigator } from './navigation/StackNavigator';
 import { SettingsProvider } from './SettingsProvider';
-
-const DEFAULT_SETTINGS = { ...DEFAULT_PREFERENCES, ...DEFAULT_SECURE_SETTINGS };
 
 /** A toast raised while the app is locked starts its timeout after unlocking. */
 const UnlockedToastHost = (): ReactNode => !useIsAppLocked() && <ToastHost />;

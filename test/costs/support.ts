@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT, PEOPLE } from '../../src/domain/records/fields';
 import { COVERAGES, EXPENSE_CATEGORIES } from '../../src/domain/records/money';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import { costPeriodSlice } from '../../src/features/costs/costPeriodSlice';
 import { readCostReport } from '../../src/features/costs/costReport';
 import { createFormatter } from '../../src/features/localisation/formatter';
@@ -22,8 +19,7 @@ export const YEAR_2027 = { from: '2027-01-01', to: '2027-12-31' };
 
 export const createEnglishFormatter = (settings = {}) =>
   createFormatter('en', {
-    ...DEFAULT_PREFERENCES,
-    ...DEFAULT_SECURE_SETTINGS,
+    ...DEFAULT_SETTINGS,
     ...settings,
   });
 

@@ -1,8 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import { truncateShareText } from '../../src/domain/sharing/truncateShareText';
 import { readCycleDetail } from '../../src/features/cycles/cycleDetail';
 import { buildCycleShareText } from '../../src/features/cycles/cycleShareText';
@@ -100,10 +97,7 @@ describe('egg summary', () => {
 });
 
 describe('share text', () => {
-  const formatter = createFormatter('en', {
-    ...DEFAULT_PREFERENCES,
-    ...DEFAULT_SECURE_SETTINGS,
-  });
+  const formatter = createFormatter('en', DEFAULT_SETTINGS);
   const retrieval = buildVisit({
     date: '2027-04-19',
     visitType: 'retrieval',

@@ -1,8 +1,5 @@
 import { expect, test } from '@jest/globals';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import {
   buildHistoryShareText,
   formatMeasures,
@@ -21,10 +18,7 @@ import { createTestApp } from '../support/testApp';
 
 const TODAY = '2027-06-01';
 
-const formatter = createFormatter('en', {
-  ...DEFAULT_PREFERENCES,
-  ...DEFAULT_SECURE_SETTINGS,
-});
+const formatter = createFormatter('en', DEFAULT_SETTINGS);
 
 const RECORDS = {
   cycles: [

@@ -1,8 +1,5 @@
 import { beforeAll, expect, test } from '@jest/globals';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import { parseSearchTerms } from '../../src/domain/search/matchText';
 import {
   buildSearchIndex,
@@ -57,10 +54,7 @@ beforeAll(async () => {
 });
 
 const listMatchingKinds = async (searchText, language = 'en') => {
-  const formatter = createFormatter(language, {
-    ...DEFAULT_PREFERENCES,
-    ...DEFAULT_SECURE_SETTINGS,
-  });
+  const formatter = createFormatter(language, DEFAULT_SETTINGS);
   const index = buildSearchIndex(
     await readSearchEntries(app.repository, formatter),
   );

@@ -1,8 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_SECURE_SETTINGS,
-} from '../../src/domain/records/settings';
+import { DEFAULT_SETTINGS } from '../../src/domain/records/settings';
 import { TABLE_NAMES } from '../../src/domain/records/tables';
 import { deleteAllData } from '../../src/features/settings/deleteAllData';
 import { readSettings } from '../../src/features/settings/readSettings';
@@ -30,10 +27,9 @@ test('encrypted storage is emptied', async () => {
 
 test('every setting returns to its default', async () => {
   const { repository, services } = await createErasedApp();
-  expect(await readSettings(repository, services.secureStore)).toEqual({
-    ...DEFAULT_PREFERENCES,
-    ...DEFAULT_SECURE_SETTINGS,
-  });
+  expect(await readSettings(repository, services.secureStore)).toEqual(
+    DEFAULT_SETTINGS,
+  );
 });
 
 test.each(['ios', 'android'])('no notification remains on %s', async os => {

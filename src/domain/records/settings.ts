@@ -74,3 +74,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   timeZone: null,
   previousTimeZone: null,
 };
+
+export const DEFAULT_SETTINGS = {
+  ...DEFAULT_PREFERENCES,
+  ...DEFAULT_SECURE_SETTINGS,
+};
