@@ -1,17 +1,17 @@
 import { Checkbox } from 'expo-checkbox';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import {
   Platform,
-  StyleSheet,
-  useWindowDimensions,
   View,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { useColors } from '../../theme/theme';
+import { createStyleHook, useColors } from '../../theme/theme';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
 // In a browser, expo-checkbox takes its accessible name only from an enclosing label element.
 const CONTAINER_ROLE = Platform.select({ web: 'label' as Role });
@@ -24,6 +24,7 @@ type CheckboxFieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** For a card or sheet. The Checkbox lies behind the opaque row, so the whole row is its touch and focus area. */
 export const CheckboxField = ({
   label,
   description,
@@ -31,46 +32,62 @@ export const CheckboxField = ({
   onChange,
   style,
 }: CheckboxFieldProps): ReactNode => {
+  const styles = useStyles();
   const colors = useColors();
-  const { width } = useWindowDimensions();
   return (
-    <View role={CONTAINER_ROLE} collapsable={false} style={[styles.row, style]}>
+    <View role={CONTAINER_ROLE} style={[styles.container, style]}>
       <Checkbox
-        accessibilityLabel={Platform.select({ native: label })}
-        accessibilityHint={description}
-        // The row clips the hit area, so the whole row toggles the box.
-        hitSlop={width}
-        color={value ? colors.series[0] : colors.muted}
+        accessibilityLabel={Platform.select({
+          native: description ? `${label}, ${description}` : label,
+        })}
+        color={colors.surface}
         value={value}
         onValueChange={onChange}
-        style={styles.box}
+        style={styles.control}
       />
       <View
         accessibilityElementsHidden
         importantForAccessibility="no-hide-descendants"
-        style={styles.text}
+        style={styles.row}
       >
-        <AppText variant="label">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="muted">
-            {description}
-          </AppText>
-        )}
+        <View style={[styles.box, value && styles.checkedBox]}>
+          {value && <Icon icon={Check} color="onAccentText" size={18} />}
+        </View>
+        <View style={styles.text}>
+          <AppText variant="label">{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="muted">
+              {description}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
+  container: { maxWidth: '100%' },
+  control: { position: 'absolute', width: '100%', height: '100%' },
   row: {
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
     paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
   },
-  box: { width: 24, height: 24, borderRadius: 7 },
-  text: { flexShrink: 1, pointerEvents: 'none' },
-});
+  box: {
+    width: 24,
+    height: 24,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.muted,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
+  text: { flexShrink: 1 },
+}));
