@@ -1,11 +1,12 @@
-import { useContext, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { PixelRatio, Text, type TextProps } from 'react-native';
 import type { ForegroundColor } from '../theme/colors';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { TextScaleContext } from './viewPlatform';
 
 type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
   variant?: keyof typeof TEXT_VARIANTS;
   weight?: keyof typeof FONT_FAMILIES;
   color?: ForegroundColor;
@@ -14,12 +15,17 @@ type AppTextProps = TextProps & {
   maxScale?: number;
 };
 
+/** Larger text gets more lines, so that it is not truncated any sooner. */
+const scaleLineLimit = (lineCount: number, scale: number): number =>
+  Math.max(lineCount, Math.round(lineCount * scale));
+
 export const AppText = ({
   variant = 'body',
   weight = TEXT_VARIANTS[variant].weight,
   color = 'ink',
   align,
   maxScale = TEXT_VARIANTS[variant].maxScale,
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactNode => {
@@ -29,6 +35,13 @@ export const AppText = ({
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
+      numberOfLines={
+        numberOfLines &&
+        scaleLineLimit(
+          numberOfLines,
+          Math.min(textScale * PixelRatio.getFontScale(), maxScale),
+        )
+      }
       {...textProps}
       style={[
         {

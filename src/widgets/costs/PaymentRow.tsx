@@ -4,6 +4,7 @@ import type { LocalDate } from '../../shared/dates/localDate';
 import { AppText } from '../../shared/ui/AppText';
 import { Column, Columns } from '../../shared/ui/layout';
 import { TimelineRow } from '../../shared/ui/TimelineRow';
+import { useStackedLayout } from '../../shared/ui/viewPlatform';
 
 /** Fits the widest Japanese date, 12月31日. */
 const DATE_WIDTH = 62;
@@ -24,18 +25,19 @@ export const PaymentRow = ({
   onPress,
 }: PaymentRowProps): ReactNode => {
   const { formatDate, formatMoney } = useFormatter();
+  const hasInlineYear = useStackedLayout() && showYear;
   return (
     <TimelineRow
       leadingWidth={DATE_WIDTH}
       leading={
         <>
-          {showYear && (
+          {showYear && !hasInlineYear && (
             <AppText variant="caption" color="muted">
               {formatDate(date, 'year')}
             </AppText>
           )}
           <AppText variant="label" color="muted">
-            {formatDate(date, 'dayMonth')}
+            {formatDate(date, hasInlineYear ? 'dayMonthYear' : 'dayMonth')}
           </AppText>
         </>
       }

@@ -20,13 +20,15 @@ export type TableData = {
 };
 
 const MAX_COLUMN_COUNT = 4;
+/** Keeps a word such as "Temperature" whole in half of a 320 pt screen. */
+const MAX_HEADER_SCALE = 1.5;
 
 const joinWords = (...words: (string | undefined)[]): string =>
   words.filter(Boolean).join(' ');
 
 const HeaderText = ({ title, subtitle }: TableHeader): ReactNode => (
   <>
-    <AppText variant="label" weight="medium">
+    <AppText variant="label" weight="medium" maxScale={MAX_HEADER_SCALE}>
       {title}
     </AppText>
     {subtitle !== undefined && (

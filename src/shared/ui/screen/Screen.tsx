@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CARD_PADDING } from '../../theme/metrics';
+import { CARD_PADDING, TEXT_VARIANTS } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -43,7 +43,7 @@ export const Screen = ({
         <AppText
           role="heading"
           variant={isTab ? 'title' : 'heading'}
-          numberOfLines={2}
+          maxScale={TEXT_VARIANTS.title.maxScale}
           style={styles.title}
         >
           {title}
