@@ -9,6 +9,8 @@ type PhoneState = {
   failScheduling: boolean;
   cancelSaveDialog: boolean;
   largeText: boolean;
+  screenReaderEnabled: boolean;
+  spokenTexts: string[];
   sharedMessages: SharedMessage[];
   scheduledReminders: ScheduledEntry[];
   deliveredReminders: DeliveredEntry[];
@@ -31,6 +33,8 @@ let phoneState: PhoneState = {
   failScheduling: false,
   cancelSaveDialog: false,
   largeText: false,
+  screenReaderEnabled: false,
+  spokenTexts: [],
   sharedMessages: [],
   scheduledReminders: [],
   deliveredReminders: [],

@@ -29,7 +29,7 @@ test('a dose is logged from Home in one tap', async ({ page, app }) => {
 test("the toast's Undo makes the dose pending again", async ({ page, app }) => {
   await openWithMedication(page, '2027-04-20T08:04');
   await tapButton(app, TAKEN_LABEL);
-  await tapButton(app, 'Undo');
+  await tapButton(app, 'Undo: Gonal-f 150 IU, 08:00');
   await expect(getButton(app, TAKEN_LABEL)).toBeVisible();
 });
 

@@ -6,6 +6,7 @@ import { PhoneSwitch } from './PhoneSwitch';
 import { PreviewStatus } from './PreviewStatus';
 import { ScheduledReminders } from './ScheduledReminders';
 import { SharedMessages } from './SharedMessages';
+import { SpokenTexts } from './SpokenTexts';
 
 export const PhonePanel = (): ReactNode => (
   <>
@@ -26,6 +27,7 @@ export const PhonePanel = (): ReactNode => (
     <LockControls />
     <DeliveredReminders />
     <SharedMessages />
+    <SpokenTexts />
     <ScheduledReminders />
   </>
 );

@@ -5,6 +5,7 @@ import type {
   ViewPlatform,
 } from '../../src/shared/ui/viewPlatform';
 import { usePhoneState } from '../phoneState';
+import { previewScreenReader } from './screenReader';
 
 const DATE_BOUNDS = { min: '1900-01-01', max: '2099-12-31' };
 
@@ -35,5 +36,6 @@ const DateTimeInput = ({
 export const previewViewPlatform: ViewPlatform = {
   DateTimeInput,
   SheetTextInput: TextInput,
+  screenReader: previewScreenReader,
   useTextScale: () => usePhoneState(({ largeText }) => (largeText ? 2 : 1)),
 };

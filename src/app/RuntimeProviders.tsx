@@ -11,6 +11,7 @@ import { MinuteTickerContext } from '../features/clock/minuteTicker';
 import { DataContext } from '../features/data/DataContext';
 import { ServicesContext } from '../services/ServicesContext';
 import {
+  ScreenReaderContext,
   TextScaleContext,
   ViewPlatformContext,
   type ViewPlatform,
@@ -35,11 +36,13 @@ export const RuntimeProviders = ({
           <StoreProvider store={runtime.store}>
             <ViewPlatformContext value={viewPlatform}>
               <TextScaleContext value={viewPlatform.useTextScale()}>
-                <GestureHandlerRootView>
-                  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                    <KeyboardProvider>{children}</KeyboardProvider>
-                  </SafeAreaProvider>
-                </GestureHandlerRootView>
+                <ScreenReaderContext value={viewPlatform.screenReader}>
+                  <GestureHandlerRootView>
+                    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                      <KeyboardProvider>{children}</KeyboardProvider>
+                    </SafeAreaProvider>
+                  </GestureHandlerRootView>
+                </ScreenReaderContext>
               </TextScaleContext>
             </ViewPlatformContext>
           </StoreProvider>

@@ -4,6 +4,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AndroidDateTimeInput } from '../../src/device/dateTimeInput/AndroidDateTimeInput';
@@ -32,9 +33,10 @@ const openPicker = (Input, { language = 'en', themeName = 'light' } = {}) => {
               mode="date"
               label="Date"
               value="2027-04-20"
-              valueText="20 April"
               onChange={onChange}
-            />
+            >
+              <Text>Date</Text>
+            </Input>
           </SafeAreaInsetsContext>
         </ThemeNameContext>
       </I18nextProvider>

@@ -26,7 +26,10 @@ test('unmounting the root locks the app, although the store survives', async () 
 });
 
 test('a muted announcement is spoken only after it is unmuted', () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const announce = jest.spyOn(
+    AccessibilityInfo,
+    'announceForAccessibilityWithOptions',
+  );
   const Announcer = () => useAnnouncement('Gonal-f taken');
   const buildTree = isMuted => (
     <AnnouncementsMutedContext value={isMuted}>
@@ -37,5 +40,5 @@ test('a muted announcement is spoken only after it is unmuted', () => {
   expect(announce).not.toHaveBeenCalled();
 
   rerender(buildTree(false));
-  expect(announce).toHaveBeenCalledWith('Gonal-f taken');
+  expect(announce).toHaveBeenCalledWith('Gonal-f taken', { queue: true });
 });

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useShowToast } from '../../features/toasts/useShowToast';
+import { Touchable } from '../../shared/ui/Touchable';
 import type { DateTimeInputProps } from '../../shared/ui/viewPlatform';
-import { PickerButton } from './PickerButton';
 import { formatPickerValue, getPickerOptions } from './pickerValue';
 
 export const AndroidDateTimeInput = (props: DateTimeInputProps): ReactNode => {
@@ -25,5 +25,5 @@ export const AndroidDateTimeInput = (props: DateTimeInputProps): ReactNode => {
     });
   };
 
-  return <PickerButton {...props} onPress={openDialog} />;
+  return <Touchable onPress={openDialog}>{props.children}</Touchable>;
 };

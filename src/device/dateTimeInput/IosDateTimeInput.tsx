@@ -8,8 +8,8 @@ import { CARD_PADDING } from '../../shared/theme/metrics';
 import { useColors, useThemeName } from '../../shared/theme/theme';
 import { Button } from '../../shared/ui/Button';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
+import { Touchable } from '../../shared/ui/Touchable';
 import type { DateTimeInputProps } from '../../shared/ui/viewPlatform';
-import { PickerButton } from './PickerButton';
 import { formatPickerValue, getPickerOptions } from './pickerValue';
 
 /** Both locales use the 24-hour clock, as the app does. */
@@ -54,7 +54,7 @@ export const IosDateTimeInput = (props: DateTimeInputProps): ReactNode => {
 
   return (
     <>
-      <PickerButton {...props} onPress={() => setIsOpen(true)} />
+      <Touchable onPress={() => setIsOpen(true)}>{props.children}</Touchable>
       <Sheet
         title={props.label}
         isOpen={isOpen}

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type ToastContent = {
   message: string;
   isError?: boolean;
-  button?: { label: string; onPress: () => void };
+  button?: { label: string; accessibilityLabel?: string; onPress: () => void };
 };
 
 /** shownCount distinguishes consecutive toasts that have the same content. */

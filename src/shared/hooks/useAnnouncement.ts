@@ -1,14 +1,16 @@
 import { createContext, useContext, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { ScreenReaderContext } from '../ui/viewPlatform';
 
 /** True inside hidden content: `aria-hidden` does not silence announcements. */
 export const AnnouncementsMutedContext = createContext(false);
 
 /** Speaks `message` whenever it changes. iOS has no live regions. */
 export const useAnnouncement = (message: string | undefined): void => {
+  const screenReader = useContext(ScreenReaderContext);
   const isMuted = useContext(AnnouncementsMutedContext);
   useEffect(() => {
-    if (message && !isMuted)
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [isMuted, message]);
+    if (!message || isMuted) return;
+    // Unqueued, each announcement interrupts the previous one in VoiceOver.
+    screenReader.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [isMuted, message, screenReader]);
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -14,11 +15,13 @@ type TouchableProps = Omit<PressableProps, 'style'> & {
 
 /** A button with the minimum touch size and pressed feedback. */
 export const Touchable = ({
+  role = 'button',
   style,
   ...pressableProps
 }: TouchableProps): ReactNode => (
   <Pressable
-    role="button"
+    // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     {...pressableProps}
     style={({ pressed }) => [
       styles.base,

@@ -4,7 +4,11 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions, type TextInputProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { ThemeName } from '../theme/theme';
 
@@ -15,17 +19,23 @@ export type DateTimeInputProps = {
   value: string | null;
   /** Where the picker opens when `value` is null; defaults to the current date or time. */
   initialValue?: string;
-  /** `value` as it is displayed, for screen readers. */
-  valueText: string;
   onChange: (value: string) => void;
   /** The content that opens the picker when pressed. */
   children: ReactNode;
 };
 
+export type ScreenReader = Pick<
+  AccessibilityInfo,
+  | 'announceForAccessibilityWithOptions'
+  | 'isScreenReaderEnabled'
+  | 'sendAccessibilityEvent'
+>;
+
 /** The parts of the view that each entry point supplies. */
 export type ViewPlatform = {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   SheetTextInput: ComponentType<TextInputProps>;
+  screenReader: ScreenReader;
   /** A text scale that the renderer does not apply itself. Phones apply their own, so it is 1 there. */
   useTextScale: () => number;
   /** Makes native dialogs and the keyboard follow the app's theme setting. */
@@ -34,6 +44,8 @@ export type ViewPlatform = {
 
 export const ViewPlatformContext = createContext<ViewPlatform | null>(null);
 export const TextScaleContext = createContext(1);
+export const ScreenReaderContext =
+  createContext<ScreenReader>(AccessibilityInfo);
 
 export const useViewPlatform = (): ViewPlatform =>
   useRequiredContext(ViewPlatformContext, 'ViewPlatformContext');

@@ -44,7 +44,7 @@ export const DoseControls = ({
     }),
   });
   const undoButton = {
-    label: t('common.undo'),
+    ...createLabels(t('common.undo')),
     onPress: () => runUndo(dose.id),
   };
 
@@ -71,7 +71,7 @@ export const DoseControls = ({
       canUndoDose(dose, today) && (
         <Button
           {...undoButton}
-          {...createLabels(undoButton.label)}
+
           variant="link"
         />
       )

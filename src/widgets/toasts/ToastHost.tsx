@@ -1,8 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
+import { useFormatter } from '../../features/localisation/useFormatter';
 import { useUiState } from '../../features/store/store';
 import {
   clearToast,
@@ -12,23 +14,38 @@ import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { CONTROL_HEIGHT, RADII } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
+import { IconButton } from '../../shared/ui/IconButton';
 import { Touchable } from '../../shared/ui/Touchable';
+import { ScreenReaderContext } from '../../shared/ui/viewPlatform';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and the floating add button. */
 const BOTTOM_OFFSET = 144;
 
+const useIsScreenReaderEnabled = (): boolean => {
+  const screenReader = useContext(ScreenReaderContext);
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    screenReader.isScreenReaderEnabled().then(setIsEnabled);
+  }, [screenReader]);
+  return isEnabled;
+};
+
 const ToastPill = ({ message, isError, button }: ToastContent): ReactNode => {
+  const { t } = useFormatter();
   const styles = useStyles();
   const dispatch = useDispatch();
+  // Reaching the button with a screen reader can take longer than any timeout.
+  const isPersistent = useIsScreenReaderEnabled() && button !== undefined;
   const durationMs = isError || button ? LONG_DURATION_MS : SHORT_DURATION_MS;
   useAnnouncement(message);
 
   useEffect(() => {
+    if (isPersistent) return;
     const timer = setTimeout(() => dispatch(clearToast()), durationMs);
     return () => clearTimeout(timer);
-  }, [dispatch, durationMs]);
+  }, [dispatch, durationMs, isPersistent]);
 
   return (
     <View
@@ -44,6 +61,7 @@ const ToastPill = ({ message, isError, button }: ToastContent): ReactNode => {
       </AppText>
       {button && (
         <Touchable
+          aria-label={button.accessibilityLabel}
           style={styles.button}
           onPress={() => {
             dispatch(clearToast());
@@ -59,6 +77,14 @@ const ToastPill = ({ message, isError, button }: ToastContent): ReactNode => {
             {button.label}
           </AppText>
         </Touchable>
+      )}
+      {isPersistent && (
+        <IconButton
+          icon={X}
+          color="canvas"
+          label={t('common.close')}
+          onPress={() => dispatch(clearToast())}
+        />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import { ListRow, RowChevron } from '../ListRow';
 import { useViewPlatform, type DateTimeInputProps } from '../viewPlatform';
 import { FieldError } from './FieldError';
 
-type DateTimeFieldProps = Omit<DateTimeInputProps, 'valueText' | 'children'> & {
+type DateTimeFieldProps = Omit<DateTimeInputProps, 'children'> & {
   /** Replaces the chevron with a button that removes the value. */
   onClear?: () => void;
   accessory?: ReactNode;
@@ -35,7 +35,7 @@ export const DateTimeField = ({
     <View>
       <View style={styles.row}>
         <View style={styles.input}>
-          <DateTimeInput {...inputProps} valueText={valueText}>
+          <DateTimeInput {...inputProps}>
             <ListRow
               label={label}
               title={valueText}

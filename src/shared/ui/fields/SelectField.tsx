@@ -30,7 +30,10 @@ export const SelectField = <Value extends string>({
 
   const picker = (
     <Picker
-      accessibilityLabel={label}
+      // TalkBack reads the label instead of the selected item.
+      accessibilityLabel={
+        Platform.OS === 'android' ? `${label}, ${selectedLabel}` : label
+      }
       prompt={label}
       selectedValue={value}
       onValueChange={selectedValue => onChange(selectedValue)}

@@ -83,6 +83,7 @@ export const TextField = ({
         )}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           autoComplete="off"
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CARD_PADDING, RADII } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonVariant } from '../Button';
 import { useOverlayRegistration } from './overlayContexts';
+import { OverlayTitle } from './OverlayTitle';
 
 export type DialogOptions<Choice extends string> = {
   title: string;
@@ -33,7 +33,6 @@ export const Dialog = ({
   const styles = useStyles();
   const cancelDialog = (): void => onChoose(null);
   useOverlayRegistration(cancelDialog);
-  useAnnouncement(title);
   return (
     <SafeAreaView style={styles.backdrop}>
       <View
@@ -44,9 +43,7 @@ export const Dialog = ({
         style={styles.dialog}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
+          <OverlayTitle title={title} align="center" />
           {message !== undefined && (
             <AppText variant="label" color="muted" align="center">
               {message}

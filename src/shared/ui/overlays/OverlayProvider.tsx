@@ -1,8 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useReducer, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CoverableView } from './CoverableView';
 import { Dialog, type DialogOptions } from './Dialog';
-import { AdjustOverlayCountContext } from './overlayContexts';
 import { ShowDialogContext } from './useDialog';
 
 type DialogRequest = {
@@ -16,10 +16,6 @@ type OverlayProviderProps = { children: ReactNode };
 export const OverlayProvider = ({
   children,
 }: OverlayProviderProps): ReactNode => {
-  const [overlayCount, adjustOverlayCount] = useReducer(
-    (count: number, delta: number) => count + delta,
-    0,
-  );
   const [request, setRequest] = useState<DialogRequest | null>(null);
 
   const showDialog = useCallback(
@@ -34,26 +30,18 @@ export const OverlayProvider = ({
   };
 
   return (
-    <AdjustOverlayCountContext value={adjustOverlayCount}>
-      <ShowDialogContext value={showDialog}>
-        <View
-          aria-hidden={request !== null}
-          collapsable={false}
-          style={styles.layer}
-        >
-          <BottomSheetModalProvider>
-            <View
-              aria-hidden={overlayCount > 0}
-              collapsable={false}
-              style={styles.layer}
-            >
-              {children}
-            </View>
-          </BottomSheetModalProvider>
-        </View>
-        {request && <Dialog {...request.options} onChoose={handleChoice} />}
-      </ShowDialogContext>
-    </AdjustOverlayCountContext>
+    <ShowDialogContext value={showDialog}>
+      <View
+        aria-hidden={request !== null}
+        collapsable={false}
+        style={styles.layer}
+      >
+        <BottomSheetModalProvider>
+          <CoverableView style={styles.layer}>{children}</CoverableView>
+        </BottomSheetModalProvider>
+      </View>
+      {request && <Dialog {...request.options} onChoose={handleChoice} />}
+    </ShowDialogContext>
   );
 };
 

@@ -17,9 +17,10 @@ import {
   RADII,
 } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { CoverableView } from './CoverableView';
 import { InsideSheetContext, useOverlayRegistration } from './overlayContexts';
+import { OverlayTitle } from './OverlayTitle';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -105,7 +106,7 @@ const PresentedSheet = ({
       onDismiss={onDismissed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <CoverableView
           role="dialog"
           aria-modal
           aria-label={title}
@@ -113,9 +114,7 @@ const PresentedSheet = ({
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
+            <OverlayTitle title={title} />
             <IconButton
               icon={X}
               label={t('common.close')}
@@ -125,7 +124,7 @@ const PresentedSheet = ({
           <View style={!unpadded && styles.paddedContent}>
             <InsideSheetContext value>{children}</InsideSheetContext>
           </View>
-        </View>
+        </CoverableView>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
