@@ -134,6 +134,28 @@ test('a suggestion fills the route and unit, and not the dose', async ({
   await expect(getField(app, 'Dose')).toHaveValue('');
 });
 
+test('a known name typed in full fills the unit and is left as typed', async ({
+  page,
+  app,
+}) => {
+  await openMeds(page);
+  await tapButton(app, 'Add medication');
+  await getField(app, 'Name').pressSequentially('gonal-F');
+  await expect(getField(app, 'Unit')).toHaveValue('IU');
+  await expect(getField(app, 'Name')).toHaveValue('gonal-F');
+});
+
+test('renaming to a known name keeps the unit of the entered dose', async ({
+  page,
+  app,
+}) => {
+  await openMeds(page, buildMedication());
+  await openEditForm(app);
+  await getField(app, 'Name').fill('Rekovelle');
+  await getButton(app, 'Rekovelle').waitFor();
+  await expect(getField(app, 'Unit')).toHaveValue('IU');
+});
+
 test('a composed name and a custom unit are saved intact', async ({
   page,
   app,

@@ -49,3 +49,14 @@ test('clearing every field of a prescription enables Save', async ({
   await getField(app, 'Dose').clear();
   await expect(getButton(app, 'Save')).toBeEnabled();
 });
+
+test('a known name typed in full fills the route and unit', async ({
+  page,
+  app,
+}) => {
+  await openNewVisit(page);
+  await tapButton(app, 'Prescribed medications');
+  await getField(app, 'Name').fill('Gonal-f');
+  await expect(getField(app, 'Route')).toHaveValue('injection');
+  await expect(getField(app, 'Unit')).toHaveValue('IU');
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { NameSuggestion } from '../../../domain/medications/nameSuggestions';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import type { MedicationFormApi } from '../../../features/medications/medicationForm';
 import { useRunningDuplicate } from '../../../features/medications/useMedications';
@@ -25,14 +26,20 @@ const NameHints = ({
   const { t } = useFormatter();
   const text = useWatch({ control: form.control, name: 'name' });
   const duplicate = useRunningDuplicate(text, medicationId);
+  const fillRouteAndUnit = ({ route, unit }: NameSuggestion): void => {
+    form.setValue('route', route, USER_EDIT);
+    form.setValue('unit', unit, USER_EDIT);
+  };
   return (
-    <>
+    <View style={styles.hints}>
       <NameSuggestions
         text={text}
-        onPick={({ name, route, unit }) => {
-          form.setValue('name', name, USER_EDIT);
-          form.setValue('route', route, USER_EDIT);
-          form.setValue('unit', unit, USER_EDIT);
+        onPick={suggestion => {
+          form.setValue('name', suggestion.name, USER_EDIT);
+          fillRouteAndUnit(suggestion);
+        }}
+        onExactMatch={suggestion => {
+          if (form.getValues('dose') === '') fillRouteAndUnit(suggestion);
         }}
       />
       {duplicate && (
@@ -41,7 +48,7 @@ const NameHints = ({
           message={t('medications.form.duplicate', { name: duplicate.name })}
         />
       )}
-    </>
+    </View>
   );
 };
 
@@ -91,5 +98,6 @@ export const MedicationDetailsCard = ({
 };
 
 const styles = StyleSheet.create({
+  hints: { gap: 4, paddingBottom: 6 },
   textFields: { paddingTop: 12, paddingBottom: 0 },
 });

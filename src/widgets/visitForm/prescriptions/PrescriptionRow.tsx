@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { NameSuggestion } from '../../../domain/medications/nameSuggestions';
 import { useFormatter } from '../../../features/localisation/useFormatter';
 import { createScheduleDraft } from '../../../features/medications/scheduleDraft';
 import { useRunningDuplicate } from '../../../features/medications/useMedications';
@@ -61,6 +62,11 @@ export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
   // A removed row is notified before it unmounts.
   if (row === undefined) return null;
 
+  const fillRouteAndUnit = (suggestion: NameSuggestion): void => {
+    setField(`${path}.route`, suggestion.route);
+    unit.field.onChange(suggestion.unit);
+  };
+
   return (
     <>
       <FieldInset>
@@ -75,8 +81,10 @@ export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
             text={row.name}
             onPick={suggestion => {
               setField(`${path}.name`, suggestion.name);
-              setField(`${path}.route`, suggestion.route);
-              unit.field.onChange(suggestion.unit);
+              fillRouteAndUnit(suggestion);
+            }}
+            onExactMatch={suggestion => {
+              if (row.dose === '') fillRouteAndUnit(suggestion);
             }}
           />
         </FieldChips>
