@@ -78,3 +78,36 @@ test('a transfer typed in a frozen-transfer cycle is taken from storage', async 
   await selectTab(app, 'Cycles');
   await expect(getStorageRows(app)).toHaveText([/4AA × 2/]);
 });
+
+test('egg counts are not offered on a visit after the retrieval', async ({
+  page,
+  app,
+}) => {
+  await openNewVisit(page, buildRecords([]));
+  await expect(
+    app.getByRole('button', { name: /^(Egg counts|Embryos)$/ }),
+  ).toHaveText(['Embryos']);
+});
+
+test('typed egg counts stay visible when the visit type changes', async ({
+  page,
+  app,
+}) => {
+  await openNewVisit(page, buildRecords([]));
+  await getField(app, 'Visit type').selectOption('Egg retrieval');
+  await getField(app, 'Eggs').fill('11');
+  await getField(app, 'Visit type').selectOption('Consultation');
+  await app.getByRole('button', { name: 'Egg counts' }).waitFor();
+  await expect(getField(app, 'Eggs')).toHaveValue('11');
+});
+
+test('a transfer does not offer to repeat the retrieval before it', async ({
+  page,
+  app,
+}) => {
+  await openNewVisit(page, buildRecords([]));
+  const repeatChip = app.getByRole('button', { name: 'Same as last visit' });
+  await repeatChip.waitFor();
+  await getField(app, 'Visit type').selectOption('Transfer');
+  await expect(repeatChip).toBeHidden();
+});

@@ -86,7 +86,6 @@ test('expanding sections is not an unsaved change', async ({ page, app }) => {
     'Prescribed medications',
     'Next appointment',
     'Note',
-    'Egg counts',
     'Embryos',
   ])
     await tapButton(app, name);

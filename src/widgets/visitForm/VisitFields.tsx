@@ -89,6 +89,12 @@ export const VisitFields = memo((): ReactNode => {
   const { form } = useVisitForm();
   const usualSections =
     USUAL_SECTIONS[useWatch({ control: form.control, name: 'visitType' })];
+  // Egg counts belong on the retrieval; on a later visit they could be summed into the wrong cycle.
+  const optionalSections = VISIT_SECTIONS.filter(
+    section =>
+      !usualSections.includes(section) &&
+      (section !== 'eggs' || hasSectionContent(form.getValues(), section)),
+  );
   return (
     <>
       <VisitBasicsCard />
@@ -103,14 +109,12 @@ export const VisitFields = memo((): ReactNode => {
         <CostFields />
       </Card>
       <Card unpadded>
-        {VISIT_SECTIONS.filter(section => !usualSections.includes(section)).map(
-          (section, index) => (
-            <Fragment key={section}>
-              {index > 0 && <Divider />}
-              <OptionalSection section={section} />
-            </Fragment>
-          ),
-        )}
+        {optionalSections.map((section, index) => (
+          <Fragment key={section}>
+            {index > 0 && <Divider />}
+            <OptionalSection section={section} />
+          </Fragment>
+        ))}
       </Card>
     </>
   );

@@ -66,7 +66,8 @@ const EmbryoReportSwitch = (): ReactNode => {
     name: ['id', 'date', 'visitType', 'embryos', 'isEmbryoReport'],
   });
   const retrieval = usePrecedingRetrieval({ id, date, visitType });
-  if (retrieval === null || !rows.some(isCultureResult)) return null;
+  const canBeReport = visitType !== 'transfer' || rows.some(isCultureResult);
+  if (retrieval === null || !canBeReport) return null;
   return (
     <>
       <Divider />
@@ -96,6 +97,7 @@ export const EmbryoFields = (): ReactNode => {
   const cycle = placement.error ? null : placement.cycle;
   return (
     <>
+      <EmbryoReportSwitch />
       {fields.map(({ id }, index) => (
         <RemovableGroup
           key={id}
@@ -112,7 +114,6 @@ export const EmbryoFields = (): ReactNode => {
           append(createTypedEmbryoValues(createId(), form.getValues(), cycle))
         }
       />
-      {fields.length > 0 && <EmbryoReportSwitch />}
     </>
   );
 };

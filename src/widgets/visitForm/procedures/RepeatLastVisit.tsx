@@ -21,6 +21,10 @@ export const RepeatLastVisit = (): ReactNode => {
   });
   if (lastVisit === null || (stored && !stored.visit.isAppointment))
     return null;
+  // The chip must not overwrite a type that was booked or selected.
+  const isTypeChosen =
+    stored !== null || visitType !== form.formState.defaultValues?.visitType;
+  if (isTypeChosen && visitType !== lastVisit.visitType) return null;
 
   const isSame =
     visitType === lastVisit.visitType &&
