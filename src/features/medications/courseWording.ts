@@ -1,13 +1,14 @@
+import { listUpcomingDoses } from '../../domain/doses/upcomingDoses';
 import {
   getCourseDates,
   getCourseProgress,
 } from '../../domain/medications/course';
 import { listDoseChanges } from '../../domain/medications/medicationEvents';
 import type { Medication } from '../../domain/records/medication';
-import type { LocalDate } from '../../shared/dates/localDate';
+import { toInstant, type LocalDate } from '../../shared/dates/localDate';
 import { joinParts, type LanguageFormatter } from '../localisation/formatter';
 
-/** "Day 4 of 10 · until 26 Apr" */
+/** "Day 4 of 10 · until 26 Apr", or "Next on Wed, 14 Apr" on a day between doses. */
 export const formatCourseProgress = (
   { t, formatDate }: LanguageFormatter,
   medication: Medication,
@@ -19,6 +20,11 @@ export const formatCourseProgress = (
   if (medication.frequency === 'once') return startText;
   if (dayNumber < 1)
     return t('medications.progress.starts', { date: startText });
+  const [nextDose] = listUpcomingDoses(medication, [], toInstant(today), 1);
+  if (nextDose && nextDose.date > today)
+    return t('medications.progress.next', {
+      date: formatDate(nextDose.date, 'weekdayDayMonth'),
+    });
   if (lastDate === null)
     return t('medications.progress.openEnded', { dayNumber });
   return joinParts(
