@@ -47,9 +47,11 @@ test('the summary lists the visit without its note and results', () => {
     'Tue, 20 Apr 2027',
     'Cycle 1 · DAY 11',
     'Transfer · Aoba Clinic',
+    '',
     'Transferred: Day-5 embryo 4AA',
     'Cost: ¥36,640',
     'Next appointment: Fri, 30 Apr 2027 09:15 · Blood test',
+    '',
     'Procedures: Frozen transfer, SEET',
     'Medications: Lutinus 1 tablet',
   ]);
@@ -57,7 +59,7 @@ test('the summary lists the visit without its note and results', () => {
 
 test('the note and results are appended when switched on', () => {
   expect(buildText({}, true)).toBe(
-    `${buildText()}\nHormone values: P4 14.2\nNote: Felt nervous`,
+    `${buildText()}\n\nHormone values: P4 14.2\nNote: Felt nervous`,
   );
 });
 

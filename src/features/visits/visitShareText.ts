@@ -6,6 +6,7 @@ import {
   type VisitInput,
 } from '../../domain/visits/visitInput';
 import type { LocalDate } from '../../shared/dates/localDate';
+import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { joinParts, type Formatter } from '../localisation/formatter';
 import { formatCycleAndDay } from './visitWording';
 
@@ -46,10 +47,12 @@ export const buildVisitShareText = (
     [formatDate(date, 'full'), time].filter(Boolean).join(' ');
   const { appointment, costLines, eggs } = visit;
 
-  const summaryLines = [
+  const headingLines = [
     joinParts(formatDateTime(visit), visit.date > today && t('visits.planned')),
     formatCycleAndDay(t, cycle, visit.date),
     joinParts(t(`vocabulary.visitType.${visit.visitType}`), visit.clinic),
+  ];
+  const summaryLines = [
     joinParts(
       ...EGG_COUNT_FIELDS.map(field =>
         formatLine(
@@ -76,6 +79,8 @@ export const buildVisitShareText = (
           t(`vocabulary.visitType.${appointment.visitType}`),
         ),
     ),
+  ];
+  const treatmentLines = [
     formatLine(
       t('visits.procedures.title'),
       ...visit.procedures.map(formatProcedure),
@@ -90,7 +95,10 @@ export const buildVisitShareText = (
     formatLine(t('visits.results.follicles'), visit.follicleResults),
     formatLine(t('common.note'), visit.note),
   ];
-  return [...summaryLines, ...(includeDetails ? detailLines : [])]
-    .filter(Boolean)
-    .join('\n');
+  return joinParagraphs([
+    headingLines,
+    summaryLines,
+    treatmentLines,
+    includeDetails ? detailLines : [],
+  ]);
 };
