@@ -106,7 +106,11 @@ describe('share text', () => {
     results: 'E2 1,480',
     note: 'Sore afterwards',
   });
-  const buildText = async ({ includeDetails = false, otherVisits = [] }) => {
+  const buildText = async ({
+    includeDetails = false,
+    otherVisits = [],
+    medication = buildMedication(),
+  }) => {
     const detail = await readDetail({
       visits: [retrieval, ...otherVisits],
       embryoEntries: [buildEmbryoEntry({ count: 2 })],
@@ -120,7 +124,7 @@ describe('share text', () => {
           amount: 86_400,
         }),
       ],
-      medications: [buildMedication()],
+      medications: [medication],
     });
     return buildCycleShareText(formatter, detail, {
       today: TODAY,
@@ -144,6 +148,18 @@ describe('share text', () => {
       'Egg retrieval, ICSI',
       'Prescribed: Cabergoline 1 tablet',
     ]);
+  });
+
+  test('names a prescription once when it starts on the day of its visit', async () => {
+    const medication = buildMedication({
+      name: 'Cabergoline',
+      dose: 1,
+      unit: 'tablet',
+      startDate: retrieval.date,
+    });
+    expect(await buildText({ medication })).toMatch(
+      /ICSI\nCabergoline 1 tablet started$/,
+    );
   });
 
   test('adds notes and results when details are included', async () => {

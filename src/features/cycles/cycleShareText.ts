@@ -60,7 +60,7 @@ export const buildCycleShareText = (
         visit && visit.cost > 0 && formatMoney(visit.cost),
       ),
       visit?.procedures.map(formatProcedure).join(listSeparator),
-      formatPrescriptions(formatter, visit?.prescriptions ?? []),
+      formatPrescriptions(formatter, entry),
       ...medicationEvents.map(event =>
         formatMedicationEvent(formatter, event, today),
       ),

@@ -36,12 +36,21 @@ export const formatEmbryoWithStatus = (
 ): string =>
   joinParts(formatEmbryo(entry), t(`vocabulary.embryoStatus.${entry.status}`));
 
-/** "Prescribed: Gonal-f 150 IU, Clomid". Empty when there are none. */
+/** "Prescribed: Gonal-f 150 IU, Clomid". Omits those that a "started" event of the entry already states. */
 export const formatPrescriptions = (
   { t, formatMedication }: LanguageFormatter,
-  prescriptions: readonly Prescription[],
+  { visit, medicationEvents }: TimelineEntry,
 ): string => {
-  const names = prescriptions
+  const hasStartEvent = ({ name, dose, unit }: Prescription): boolean =>
+    medicationEvents.some(
+      event =>
+        event.type === 'started' &&
+        event.name === name &&
+        event.dose === dose &&
+        event.unit === unit,
+    );
+  const names = (visit?.prescriptions ?? [])
+    .filter(prescription => !hasStartEvent(prescription))
     .map(formatMedication)
     .join(t('medications.listSeparator'));
   return names && t('cycles.timeline.prescribed', { names });

@@ -13,6 +13,7 @@ import {
 } from '../../shared/dates/useDateFormat';
 import type { Language } from '../../shared/language';
 import { formatAmount, formatNumber } from '../../shared/numbers/formatNumber';
+import { toHalfWidth } from '../../shared/text/toHalfWidth';
 import type { Settings } from '../settings/readSettings';
 import { getI18n } from './i18n';
 
@@ -81,7 +82,7 @@ export const createLanguageFormatter = (
     formatEmbryo: ({ dayStage, grade, count }) =>
       [
         t('vocabulary.embryo', { stage: dayStage }),
-        grade,
+        toHalfWidth(grade),
         count > 1 && `× ${count}`,
       ]
         .filter(Boolean)

@@ -5,7 +5,6 @@ import { getCycleDay } from '../../domain/cycles/cycleDay';
 import {
   isPlannedEntry,
   type TimelineEntry,
-  type TimelineVisit,
 } from '../../domain/cycles/timeline';
 import type { Cycle } from '../../domain/records/cycle';
 import {
@@ -15,6 +14,7 @@ import {
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import type { LocalDate } from '../../shared/dates/localDate';
+import { toHalfWidth } from '../../shared/text/toHalfWidth';
 import { AppText } from '../../shared/ui/AppText';
 import { SpacedRow } from '../../shared/ui/layout';
 import { Tag } from '../../shared/ui/Tag';
@@ -64,26 +64,28 @@ const DetailLine = ({
     </AppText>
   );
 
-type VisitDetailsProps = { visit: TimelineVisit };
+type VisitDetailsProps = { entry: TimelineEntry };
 
-const VisitDetails = ({ visit }: VisitDetailsProps): ReactNode => {
+const VisitDetails = ({ entry }: VisitDetailsProps): ReactNode => {
   const formatter = useFormatter();
+  const { visit } = entry;
+  if (visit === null) return null;
   return (
     <>
       <DetailLine
         text={joinParts(...visit.procedures.map(formatter.formatProcedure))}
       />
       <DetailLine
-        text={visit.results}
+        text={toHalfWidth(visit.results)}
         color="ink"
         numberOfLines={MAX_RESULT_LINES}
       />
       <DetailLine
-        text={visit.follicleResults}
+        text={toHalfWidth(visit.follicleResults)}
         color="ink"
         numberOfLines={MAX_RESULT_LINES}
       />
-      <DetailLine text={formatPrescriptions(formatter, visit.prescriptions)} />
+      <DetailLine text={formatPrescriptions(formatter, entry)} />
       <DetailLine text={visit.note} numberOfLines={MAX_NOTE_LINES} />
     </>
   );
@@ -136,7 +138,7 @@ export const TimelineEntryRow = ({
           </AppText>
         )}
       </SpacedRow>
-      {visit && <VisitDetails visit={visit} />}
+      <VisitDetails entry={entry} />
       <TimelineTags entry={entry} today={today} />
     </TimelineRow>
   );
