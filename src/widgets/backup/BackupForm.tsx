@@ -10,6 +10,7 @@ import { useDataAccess } from '../../features/data/DataContext';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { BackupError } from '../../services/backup/backupError';
 import { useServices } from '../../services/ServicesContext';
+import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { Notice } from '../../shared/ui/Notice';
@@ -61,11 +62,13 @@ export const BackupForm = ({ onSaved }: BackupFormProps): ReactNode => {
         submitError={submitError}
         onSubmit={submitForm}
       >
-        <EmptyState
-          icon={Archive}
-          title={t('backup.introTitle')}
-          message={t('backup.introMessage')}
-        />
+        <Card unpadded>
+          <EmptyState
+            icon={Archive}
+            title={t('backup.introTitle')}
+            message={t('backup.introMessage')}
+          />
+        </Card>
         <PassphraseCard>
           {inputProps => (
             <>

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: 10,
+    columnGap: 8,
     rowGap: 4,
   },
   text: { flexGrow: 1, flexBasis: 88 },

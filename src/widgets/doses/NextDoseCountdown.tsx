@@ -54,6 +54,7 @@ export const NextDoseCountdown = (): ReactNode => {
 
 const useStyles = createStyleHook(colors => ({
   card: {
+    marginTop: 4,
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: RADII.control,
