@@ -12,7 +12,7 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { setTaxIncluded } from '../../features/paperwork/taxSheet';
 import { CARD_GAP, CARD_PADDING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
-import { CardSection, CardSegment } from '../../shared/ui/Card';
+import { Card, CardSection, CardSegment } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { CheckboxField } from '../../shared/ui/fields/CheckboxField';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -92,11 +92,13 @@ export const TaxExpenseList = ({
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={Landmark}
-          title={t('paperwork.tax.emptyTitle')}
-          message={t('paperwork.tax.emptyMessage')}
-        />
+        <Card unpadded>
+          <EmptyState
+            icon={Landmark}
+            title={t('paperwork.tax.emptyTitle')}
+            message={t('paperwork.tax.emptyMessage')}
+          />
+        </Card>
       }
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={<Footnote text={t('paperwork.tax.disclaimer')} />}
