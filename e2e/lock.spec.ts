@@ -117,7 +117,7 @@ test.describe('with the lock on', () => {
   }) => {
     await setWritesFailing(phone, true);
     await selectTab(app, 'Settings');
-    await tapButton(app, "Partner's name Not set");
+    await tapButton(app, 'Partner’s name Not set');
     await app.getByRole('textbox').fill('Ren');
     await tapButton(app, 'Save');
     await getText(app, 'Could not save').waitFor();

@@ -41,18 +41,18 @@ test.beforeEach(async ({ page, app }) => {
 });
 
 test('kana composed in a sheet is saved intact', async ({ page, app }) => {
-  const field = await openTextSheet(app, "Partner's name");
+  const field = await openTextSheet(app, 'Partner’s name');
   await composeText(field, ['た', 'だ', 'だい', 'だいこ', 'だいご']);
   await tapButton(app, 'Save');
   await expect(app.getByRole('dialog')).toBeHidden();
 
   await page.reload();
   await selectTab(app, 'Settings');
-  await expect(getButton(app, "Partner's name だいご")).toBeVisible();
+  await expect(getButton(app, 'Partner’s name だいご')).toBeVisible();
 });
 
 test('names and the currency symbol appear in Costs', async ({ app }) => {
-  await saveTextSetting(app, "Partner's payer name", ' Ren ');
+  await saveTextSetting(app, 'Partner’s payer name', ' Ren ');
   await saveTextSetting(app, 'Currency symbol', '$');
   await selectTab(app, 'Costs');
   await expect(app.getByText('Ren owes $2,500').first()).toBeVisible();
@@ -68,7 +68,7 @@ test('a currency symbol with digits cannot be saved', async ({ app }) => {
 
 test('a failed save keeps the typed name', async ({ app, phone }) => {
   await setWritesFailing(phone, true);
-  await saveTextSetting(app, "Partner's name", 'Ren');
+  await saveTextSetting(app, 'Partner’s name', 'Ren');
   await expect(getText(app, 'Could not save')).toBeVisible();
   await expect(app.getByRole('textbox')).toHaveValue('Ren');
 });
