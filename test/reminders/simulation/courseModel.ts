@@ -113,12 +113,17 @@ export const generateCourse = (random, { number, today, maxSlotCount }) => {
     endDate: dayCount && addDays(startDate, dayCount - 1),
     isActive: true,
     isDeleted: false,
+    pauses: [],
   };
   return Object.assign(course, { doses: listCourseDoses(course) });
 };
 
-export const isDoseScheduled = ({ course, date, time }) =>
+export const isDoseScheduled = ({ course, date, time, dueAt }) =>
   course.isActive &&
+  // A dose in the minute of the resume is scheduled.
+  !course.pauses.some(
+    ({ from, to }) => dueAt > from && dueAt + MINUTE_MS <= to,
+  ) &&
   date <= (course.endDate ?? date) &&
   (date > course.startDate || time >= (course.startTime ?? time));
 

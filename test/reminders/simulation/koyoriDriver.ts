@@ -13,6 +13,12 @@ import { formatDate } from './courseModel';
 /** Operates the real actions, planner, adapter and notification handler on `device`. */
 export const createKoyoriDriver = device => {
   let app = startProcess(device);
+  /** A refused action would leave the model and the app out of step. */
+  const runAccepted = async (action, input, expectedResult) => {
+    const result = await app.runAction(action, input);
+    if (result !== expectedResult)
+      throw new Error(`${action.name} returned ${result}`);
+  };
   return {
     ringKinds: ['due', 'advance', 'followUp'],
     canSnooze: true,
@@ -35,38 +41,49 @@ export const createKoyoriDriver = device => {
     }) => {
       // The form opens with the amount that is in effect.
       const stored = await app.repository.medications.get(id);
-      const error = await app.runAction(saveMedication, {
-        id,
-        name,
-        dose: stored
-          ? getCurrentRegimen(stored, formatDate(device.now.getTime())).dose
-          : amount,
-        unit: 'IU',
-        route: 'injection',
-        active: isActive,
-        schedule: {
-          frequency,
-          intervalDays,
-          weekdays,
-          startDate,
-          startTime,
-          endDate,
-          slots,
+      await runAccepted(
+        saveMedication,
+        {
+          id,
+          name,
+          dose: stored
+            ? getCurrentRegimen(stored, formatDate(device.now.getTime())).dose
+            : amount,
+          unit: 'IU',
+          route: 'injection',
+          active: isActive,
+          schedule: {
+            frequency,
+            intervalDays,
+            weekdays,
+            startDate,
+            startTime,
+            endDate,
+            slots,
+          },
         },
-      });
-      if (error) throw new Error(`saveMedication refused ${id}: ${error}`);
+        null,
+      );
     },
     changeAmount: ({ id, amount }, fromDate) =>
-      app.runAction(saveDoseChange, {
-        medicationId: id,
-        dose: amount,
-        fromDate,
-      }),
+      runAccepted(
+        saveDoseChange,
+        {
+          medicationId: id,
+          dose: amount,
+          fromDate,
+        },
+        null,
+      ),
     saveActive: ({ id, isActive }) =>
       app.runAction(isActive ? resumeMedications : stopMedications, [id]),
     deleteCourse: ({ id }) => app.runAction(deleteMedication, id),
     logDose: ({ id }, status) =>
-      app.runAction(logDose, { doseId: id, status, isEarlyConfirmed: true }),
+      runAccepted(
+        logDose,
+        { doseId: id, status, isEarlyConfirmed: true },
+        'logged',
+      ),
     undoDose: ({ id }) => app.runAction(undoDose, id),
   };
 };

@@ -5,13 +5,19 @@ const parseKind = title => {
   return title.startsWith('Still') ? 'followUp' : 'due';
 };
 
+/** In a skipped hour, the text can show the time that was entered or the time at which the dose rings. */
+const hasClockTime = (dose, time) =>
+  time === dose.time ||
+  (dose.course.frequency === 'once' &&
+    new Date(dose.dueAt).toTimeString().startsWith(time));
+
 /** Finds the dose from the text alone, as a user would. A text without a date means the nearest day. */
 const findAnnouncedDose = (courses, body, now) => {
   const [, courseNumber, time, dayOfMonth] =
     /^M(\d+).* (\d\d:\d\d)(?: · \w+, (\d+))?/.exec(body);
   return courses[Number(courseNumber)].doses.find(
     dose =>
-      dose.time === time &&
+      hasClockTime(dose, time) &&
       (dayOfMonth
         ? Number(dose.date.slice(8)) === Number(dayOfMonth) &&
           Math.abs(dose.dueAt - now) < 72 * HOUR_MS

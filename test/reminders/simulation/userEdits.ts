@@ -32,7 +32,7 @@ const moveTime = async ({ app, random, today }, course) => {
 
 const changeAmount = async ({ app, random, today }, course) => {
   const fromDate = addDays(today, random.pickItem([0, 0, 1, 2, 6]));
-  if (fromDate > (course.endDate ?? fromDate)) return;
+  if (!course.isActive || fromDate > (course.endDate ?? fromDate)) return;
   course.amount += 25;
   for (const dose of course.doses)
     if (dose.date >= fromDate) dose.amount = course.amount;
@@ -48,7 +48,9 @@ const moveEnd = async ({ app, random, today }, course) => {
   await app.saveCourse(course);
 };
 
-const toggleActive = ({ app }, course) => {
+const toggleActive = ({ app, now }, course) => {
+  if (course.isActive) course.pauses.push({ from: now, to: Infinity });
+  else course.pauses.at(-1).to = now;
   course.isActive = !course.isActive;
   return app.saveActive(course);
 };
