@@ -267,6 +267,24 @@ describe('embryos', () => {
     });
   });
 
+  test('a row whose source is removed in the same save is saved without one', async () => {
+    const app = await createVisitTestApp({
+      visits: [buildVisit()],
+      embryoEntries: [buildEmbryoEntry()],
+    });
+    const embryos = [
+      buildEmbryoRow({
+        status: 'transferred',
+        fromStorage: true,
+        sourceEntryId: 'embryo',
+      }),
+    ];
+    await submitForm(app, { embryos }, EDIT_PARAMS);
+    expect(await app.repository.embryoEntries.list()).toMatchObject([
+      { sourceEntryId: null },
+    ]);
+  });
+
   test('a row whose source was deleted is saved without one', async () => {
     const app = await createAppWithRetrieval();
     await submitForm(app, { embryos: [buildPickedRow('deleted')] });

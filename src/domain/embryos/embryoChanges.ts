@@ -27,10 +27,16 @@ export const createEmbryoChanges = (
     0,
     ...(reportTarget?.entries ?? []).map(({ sortIndex }) => sortIndex + 1),
   );
+  // This save deletes the visit's own entries that are not among `inputs`.
+  const remainingSources = sourceEntries.filter(
+    source =>
+      source.visitId !== visitId || inputs.some(({ id }) => id === source.id),
+  );
   const entries = inputs.map((input, index): EmbryoEntry => {
     const fromStorage = isWithdrawal(input);
     const hasSource =
-      fromStorage && sourceEntries.some(({ id }) => id === input.sourceEntryId);
+      fromStorage &&
+      remainingSources.some(({ id }) => id === input.sourceEntryId);
     const position =
       reportTarget && isCultureResult(input)
         ? { visitId: reportTarget.visitId, sortIndex: firstReportIndex + index }
