@@ -1,7 +1,8 @@
 import { ascending } from 'd3-array';
+import { isDateInRange } from '../../shared/dates/localDate';
 import { isTaxIncluded } from '../paperwork/taxInclusion';
 import type { Expense, Reimbursement } from '../records/money';
-import { isDateInRange, isInPeriod, type CostPeriod } from './period';
+import { isInPeriod, type CostPeriod } from './period';
 import { sumAmounts } from './totals';
 
 export type Allocation = {

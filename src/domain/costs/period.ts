@@ -1,5 +1,6 @@
 import {
   getCalendarMonthRange,
+  isDateInRange,
   shiftDate,
   type DateRange,
   type LocalDate,
@@ -39,11 +40,6 @@ export const getAdjacentDate = (
   const { from, to } = getUnitRange(unit, date);
   return direction === 'previous' ? shiftDate(from, -1) : shiftDate(to, 1);
 };
-
-export const isDateInRange = (
-  { from, to }: DateRange,
-  date: LocalDate,
-): boolean => from <= date && date <= to;
 
 /** A cycle selects by id, and every other period by date. */
 export const isInPeriod = (

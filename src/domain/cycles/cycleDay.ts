@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  getLaterDate,
   type DateRange,
   type LocalDate,
 } from '../../shared/dates/localDate';
@@ -33,5 +34,5 @@ export const getCycleRange = (
   today: LocalDate,
 ): DateRange => ({
   from: startDate,
-  to: endDate ?? (today > startDate ? today : startDate),
+  to: endDate ?? getLaterDate(today, startDate),
 });

@@ -1,4 +1,5 @@
 import {
+  getLaterDate,
   shiftDate,
   type DateRange,
   type LocalDate,
@@ -28,8 +29,7 @@ export const getCycleDoseRange = (
   today: LocalDate,
 ): DateRange => ({
   from: startDate,
-  to:
-    endDate ?? shiftDate(startDate > today ? startDate : today, LOOKAHEAD_DAYS),
+  to: endDate ?? shiftDate(getLaterDate(startDate, today), LOOKAHEAD_DAYS),
 });
 
 const listDaySpans = (cycle: Cycle, doses: readonly Dose[]): DaySpan[] => {

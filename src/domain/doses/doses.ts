@@ -1,4 +1,5 @@
 import {
+  isDateInRange,
   MINUTE_MS,
   toLocalDate,
   type DateRange,
@@ -58,8 +59,9 @@ export const listDoses = (
   );
   const loggedDoses = logs.filter(isDoseLogged).flatMap(log => {
     const medication = medicationsById.get(log.medicationId);
-    const isInRange = range.from <= log.date && log.date <= range.to;
-    return medication && isInRange ? [{ ...log, medication }] : [];
+    return medication && isDateInRange(range, log.date)
+      ? [{ ...log, medication }]
+      : [];
   });
   const pendingDoses = medications.flatMap(medication =>
     listScheduledDoses(medication, range).flatMap(scheduledDose => {

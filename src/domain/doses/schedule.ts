@@ -1,6 +1,8 @@
 import {
   countDaysBetween,
+  getLaterDate,
   getWeekdayIndex,
+  isDateInRange,
   listDates,
   shiftDate,
   toInstant,
@@ -130,11 +132,11 @@ export const listScheduledDoses = (
   const doses =
     onceAt === null
       ? listDates({
-          from: startDate > range.from ? startDate : range.from,
+          from: getLaterDate(startDate, range.from),
           to: endDate !== null && endDate < range.to ? endDate : range.to,
         }).flatMap(date => listRecurringDoses(medication, date))
-      : [getOneOffDose(medication, onceAt)].filter(
-          ({ date }) => range.from <= date && date <= range.to,
+      : [getOneOffDose(medication, onceAt)].filter(({ date }) =>
+          isDateInRange(range, date),
         );
   return doses.filter(dose => !isSuspended(medication, dose));
 };

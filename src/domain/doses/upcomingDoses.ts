@@ -1,4 +1,8 @@
-import { shiftDate, toLocalDate } from '../../shared/dates/localDate';
+import {
+  getLaterDate,
+  shiftDate,
+  toLocalDate,
+} from '../../shared/dates/localDate';
 import { getCourseDates } from '../medications/course';
 import type { DoseLog, Medication } from '../records/medication';
 import { isDoseLogged, listDoses, type Dose } from './doses';
@@ -18,7 +22,7 @@ export const listUpcomingDoses = (
   const { firstDate, lastDate } = getCourseDates(medication);
   const doses: Dose[] = [];
   for (let offset = 0; offset < SEARCH_LIMIT_DAYS; offset += WINDOW_DAYS) {
-    const from = shiftDate(firstDate > today ? firstDate : today, offset);
+    const from = shiftDate(getLaterDate(firstDate, today), offset);
     if (doses.length >= limit || (lastDate !== null && from > lastDate)) break;
     const range = { from, to: shiftDate(from, WINDOW_DAYS - 1) };
     doses.push(

@@ -1,4 +1,5 @@
 import {
+  isDateInRange,
   shiftDate,
   type DateRange,
   type LocalDate,
@@ -84,6 +85,6 @@ export const listMedicationEvents = (
     ...listFinalEvents(medication),
   ]
     .filter(({ date }) => isDateInCourse(medication, date))
-    .filter(({ date }) => range.from <= date && date <= range.to)
+    .filter(({ date }) => isDateInRange(range, date))
     .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 };

@@ -1,4 +1,8 @@
-import { shiftDate, type LocalDate } from '../../shared/dates/localDate';
+import {
+  getLaterDate,
+  shiftDate,
+  type LocalDate,
+} from '../../shared/dates/localDate';
 import { getRegimenOnDate } from '../doses/schedule';
 import type { Medication, Regimen } from '../records/medication';
 import { getCourseDates } from './course';
@@ -21,10 +25,7 @@ export const getCurrentRegimen = (
   medication: Medication,
   today: LocalDate,
 ): Regimen =>
-  getRegimenOnDate(
-    medication,
-    medication.startDate > today ? medication.startDate : today,
-  );
+  getRegimenOnDate(medication, getLaterDate(medication.startDate, today));
 
 /** Applies `changes` to each regimen in effect on or after `fromDate`. Earlier days keep theirs. */
 export const reviseRegimens = (

@@ -44,6 +44,14 @@ export const shiftDate = (date: LocalDate, dayCount: number): LocalDate =>
 export const countDaysBetween = (from: LocalDate, to: LocalDate): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+export const isDateInRange = (
+  { from, to }: DateRange,
+  date: LocalDate,
+): boolean => from <= date && date <= to;
+
+export const getLaterDate = (first: LocalDate, second: LocalDate): LocalDate =>
+  first > second ? first : second;
+
 export const listDates = ({ from, to }: DateRange): LocalDate[] =>
   Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
     shiftDate(from, index),
