@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import {
   getWeekdayIndex,
   listDates,
@@ -9,7 +10,7 @@ import type { ConditionLog } from '../records/conditionLog';
 import type { Cycle } from '../records/cycle';
 import type { Visit } from '../records/visit';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export type CalendarDay = {
   date: LocalDate;
@@ -26,10 +27,10 @@ type CalendarRecords = {
 };
 
 export const buildCalendarDays = (
-  range: DateRange,
+  dateRange: DateRange,
   { cycles, logs, visits }: CalendarRecords,
 ): CalendarDay[] =>
-  listDates(range).map(date => {
+  listDates(dateRange).map(date => {
     const cycle = findCycleByDate(cycles, date);
     return {
       date,
@@ -50,10 +51,9 @@ export const splitIntoWeeks = (
     (getWeekdayIndex(firstDay.date) - firstWeekday + DAYS_PER_WEEK) %
     DAYS_PER_WEEK;
   const weekCount = Math.ceil((paddingCount + days.length) / DAYS_PER_WEEK);
-  return Array.from({ length: weekCount }, (_, weekIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_, columnIndex) =>
+  return range(weekCount).map(weekIndex =>
+    range(DAYS_PER_WEEK).map(
+      columnIndex =>
         days[weekIndex * DAYS_PER_WEEK + columnIndex - paddingCount] ?? null,
     ),
   );

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { ConditionLog } from '../records/conditionLog';
 
 export const STANDARD_SYMPTOMS = [
@@ -29,12 +30,8 @@ export const selectQuickSymptoms = (
 ): string[] => {
   const countLogs = (symptom: string): number =>
     recentLogs.filter(log => log.symptoms.includes(symptom)).length;
-  return options
-    .map((symptom, index) => ({ symptom, index, logCount: countLogs(symptom) }))
-    .sort(
-      (first, second) =>
-        second.logCount - first.logCount || first.index - second.index,
-    )
-    .slice(0, QUICK_SYMPTOM_COUNT)
-    .map(({ symptom }) => symptom);
+  return sort(options, symptom => -countLogs(symptom)).slice(
+    0,
+    QUICK_SYMPTOM_COUNT,
+  );
 };

@@ -1,4 +1,4 @@
-import { ascending } from 'd3-array';
+import { ascending, sum } from 'd3-array';
 import { isDateInRange } from '../../shared/dates/localDate';
 import { isTaxIncluded } from '../paperwork/taxInclusion';
 import type { Expense, Reimbursement } from '../records/money';
@@ -67,7 +67,7 @@ export type ReimbursedExpense = Expense & { reimbursed: number };
 
 export const sumReimbursed = (
   rows: readonly { reimbursed: number }[],
-): number => rows.reduce((total, { reimbursed }) => total + reimbursed, 0);
+): number => sum(rows, ({ reimbursed }) => reimbursed);
 
 /** Money received counts where its costs fall. A surplus counts in its cycle and on the date it arrived. */
 export const sumReceived = (

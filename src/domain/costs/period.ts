@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import {
   getCalendarMonthRange,
   isDateInRange,
@@ -60,8 +61,6 @@ export const getPeriodRange = (
 export const getDateExtent = (
   dates: readonly LocalDate[],
 ): DateRange | null => {
-  const sortedDates = [...dates].sort();
-  const [from] = sortedDates;
-  const to = sortedDates.at(-1);
-  return from !== undefined && to !== undefined ? { from, to } : null;
+  const [from, to] = extent(dates);
+  return from === undefined ? null : { from, to };
 };

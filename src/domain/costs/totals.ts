@@ -1,4 +1,4 @@
-import { group } from 'd3-array';
+import { group, sum } from 'd3-array';
 import {
   getCalendarMonthRange,
   type DateRange,
@@ -28,7 +28,7 @@ export type CostTotals = {
 export const COVERAGE_KEYS = [...COVERAGES, null];
 
 export const sumAmounts = (rows: readonly { amount: number }[]): number =>
-  rows.reduce((total, { amount }) => total + amount, 0);
+  sum(rows, ({ amount }) => amount);
 
 export const sumByPayer = (
   rows: readonly { payer: Person; amount: number }[],

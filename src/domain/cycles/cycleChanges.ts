@@ -1,3 +1,4 @@
+import { ascending } from 'd3-array';
 import { createSaveChange, type Change } from '../records/changes';
 import type { Cycle } from '../records/cycle';
 
@@ -18,7 +19,7 @@ export const createCycleSaveChanges = (
     otherCycles.map(({ id, number }) => [id, number]),
   );
   return [...otherCycles, ...drafts]
-    .sort((left, right) => (left.startDate < right.startDate ? -1 : 1))
+    .sort((first, second) => ascending(first.startDate, second.startDate))
     .map((cycle, index) => ({ ...cycle, number: index + 1 }))
     .filter(({ id, number }) => storedNumbers.get(id) !== number)
     .map(cycle => createSaveChange('cycles', cycle));

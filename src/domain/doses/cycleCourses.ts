@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import {
   getLaterDate,
   shiftDate,
@@ -53,17 +54,14 @@ export const listCycleCourses = (
   cycle: Cycle,
   doses: readonly Dose[],
 ): CycleCourse[] =>
-  [...new Set(doses.map(dose => dose.medication))].map(medication => {
-    const courseDoses = doses.filter(dose => dose.medication === medication);
-    return {
-      medication,
-      spans: listDaySpans(cycle, courseDoses),
-      amounts: courseDoses
-        .map(({ dose, unit }) => ({ dose, unit }))
-        .filter(({ dose, unit }, index) => {
-          const previous = courseDoses[index - 1];
-          return dose !== previous?.dose || unit !== previous.unit;
-        }),
-      totals: sumTakenDoses([medication], courseDoses),
-    };
-  });
+  groups(doses, dose => dose.medication).map(([medication, courseDoses]) => ({
+    medication,
+    spans: listDaySpans(cycle, courseDoses),
+    amounts: courseDoses
+      .map(({ dose, unit }) => ({ dose, unit }))
+      .filter(({ dose, unit }, index) => {
+        const previous = courseDoses[index - 1];
+        return dose !== previous?.dose || unit !== previous.unit;
+      }),
+    totals: sumTakenDoses([medication], courseDoses),
+  }));

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { LocalDate } from '../../shared/dates/localDate';
 import type { EmbryoEntry, EmbryoStatus, Visit } from '../records/visit';
 import { isPlannedVisit } from '../visits/plannedVisit';
@@ -104,8 +105,4 @@ export const listStoredEmbryos = (
 
 export const countStoredEmbryos = (
   storedEmbryos: readonly Pick<StoredEmbryo, 'remainingCount'>[],
-): number =>
-  storedEmbryos.reduce(
-    (total, { remainingCount }) => total + remainingCount,
-    0,
-  );
+): number => sum(storedEmbryos, ({ remainingCount }) => remainingCount);

@@ -1,3 +1,4 @@
+import { ascending } from 'd3-array';
 import {
   isDateInRange,
   shiftDate,
@@ -86,5 +87,5 @@ export const listMedicationEvents = (
   ]
     .filter(({ date }) => isDateInCourse(medication, date))
     .filter(({ date }) => isDateInRange(range, date))
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+    .sort((first, second) => ascending(first.date, second.date));
 };

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { LocalTime } from '../../shared/dates/localDate';
 import type { Regimen } from '../records/medication';
 
@@ -10,9 +11,7 @@ const toMinuteOfDay = (time: LocalTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 export const sortSlots = (slots: readonly Slot[]): Slot[] =>
-  [...slots].sort(
-    (first, second) => toMinuteOfDay(first.time) - toMinuteOfDay(second.time),
-  );
+  sort(slots, slot => slot.time);
 
 export const listSlots = ({
   times,

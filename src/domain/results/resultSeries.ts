@@ -1,3 +1,4 @@
+import { groups, sort } from 'd3-array';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { parseVisitResults, type VisitResults } from './parseResults';
 import {
@@ -37,32 +38,27 @@ const getCanonicalUnit = (unit: HormoneUnit | null): HormoneUnit | null =>
 /** A missing unit is never assumed to equal a stated one. */
 const groupByHormoneAndUnit = (
   readings: Dated<HormoneReading>[],
-): HormoneSeries[] => {
-  const seriesByKey = new Map<string, HormoneSeries>();
-  for (const reading of readings) {
-    const { hormone, unit } = reading;
-    const key = `${hormone} ${getCanonicalUnit(unit)}`;
-    const series = seriesByKey.get(key) ?? { hormone, unit, readings: [] };
-    series.readings.push(reading);
-    seriesByKey.set(key, series);
-  }
-  return [...seriesByKey.values()].sort(
-    (first, second) =>
-      HORMONES.indexOf(first.hormone) - HORMONES.indexOf(second.hormone),
+): HormoneSeries[] =>
+  sort(
+    groups(
+      readings,
+      ({ hormone, unit }) => `${hormone} ${getCanonicalUnit(unit)}`,
+    ).map(([, seriesReadings]) => {
+      const { hormone, unit } = seriesReadings[0]!;
+      return { hormone, unit, readings: seriesReadings };
+    }),
+    ({ hormone }) => HORMONES.indexOf(hormone),
   );
-};
 
 export const buildResultSeries = (
   visits: readonly Dated<VisitResults>[],
 ): ResultSeries => {
-  const readings = [...visits]
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
-    .flatMap(visit =>
-      parseVisitResults(visit).map(reading => ({
-        ...reading,
-        date: visit.date,
-      })),
-    );
+  const readings = sort(visits, visit => visit.date).flatMap(visit =>
+    parseVisitResults(visit).map(reading => ({
+      ...reading,
+      date: visit.date,
+    })),
+  );
   return {
     hormones: groupByHormoneAndUnit(
       readings.filter(reading => reading.kind === 'hormone'),

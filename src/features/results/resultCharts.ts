@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { range, rollup, sum } from 'd3-array';
 import type { TFunction } from 'i18next';
 import { getCycleDay } from '../../domain/cycles/cycleDay';
 import type { Cycle } from '../../domain/records/cycle';
@@ -44,9 +44,11 @@ const buildFolliclePoints = (
   cycle: Cycle,
   { date, side, groups }: Dated<FollicleReading>,
 ): ChartPoint[] => {
-  const countsBySize = new Map<number, number>();
-  for (const { size, count } of groups)
-    countsBySize.set(size, (countsBySize.get(size) ?? 0) + count);
+  const countsBySize = rollup(
+    groups,
+    sizeGroups => sum(sizeGroups, ({ count }) => count),
+    ({ size }) => size,
+  );
   const direction = side === 'right' ? -1 : 1;
   return [...countsBySize].flatMap(([size, count]) =>
     range(Math.min(count, MAX_MARKERS_PER_SIZE)).map(index => ({

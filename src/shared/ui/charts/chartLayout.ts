@@ -1,4 +1,4 @@
-import { extent, nice, ticks } from 'd3-array';
+import { extent, nice, sort, ticks } from 'd3-array';
 
 export type ChartPoint = {
   x: number;
@@ -66,9 +66,7 @@ export const calculateChartLayout = ({
   height,
   yAxisIncludes,
 }: ChartLayoutOptions): ChartLayout => {
-  const xValues = [...new Set(points.map(({ x }) => x))].sort(
-    (first, second) => first - second,
-  );
+  const xValues = sort(new Set(points.map(({ x }) => x)));
   const [minX = 0, maxX = 0] = extent(xValues);
   const [minY = 0, maxY = 0] = extent([
     ...points.map(({ y }) => y),
