@@ -67,3 +67,9 @@ export type ExpenseCategory = Expense['category'];
 export type Coverage = (typeof COVERAGES)[number];
 export type Repayment = z.infer<typeof repaymentSchema>;
 export type Reimbursement = z.infer<typeof reimbursementSchema>;
+
+/** The categories that a clinic bills. */
+export const CLINIC_CATEGORIES: readonly ExpenseCategory[] = [
+  'treatment',
+  'test',
+];

@@ -1,12 +1,11 @@
 import type { CostPeriod } from '../../domain/costs/period';
 import { getDebtor, getOtherPerson } from '../../domain/costs/settlement';
 import { PEOPLE, type Person } from '../../domain/records/fields';
-import type { Coverage } from '../../domain/records/money';
+import { CLINIC_CATEGORIES, type Coverage } from '../../domain/records/money';
 import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import type { Option } from '../../shared/ui/option';
 import type { Formatter } from '../localisation/formatter';
 import type { CostReport, ListedExpense } from './costReport';
-import { CLINIC_CATEGORIES } from './readDefaultPayee';
 
 export const formatPeriodTitle = (
   { t, formatCycleTitle, formatDate, formatDateRange }: Formatter,

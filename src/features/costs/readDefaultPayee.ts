@@ -1,10 +1,8 @@
-import type { ExpenseCategory } from '../../domain/records/money';
+import {
+  CLINIC_CATEGORIES,
+  type ExpenseCategory,
+} from '../../domain/records/money';
 import type { Tables } from '../../services/storage/repository';
-
-export const CLINIC_CATEGORIES: readonly ExpenseCategory[] = [
-  'treatment',
-  'test',
-];
 
 /** Every non-empty payee sorts at or after a space. */
 const NON_EMPTY_TEXT = { from: ' ' };

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { Cycle } from '../../domain/records/cycle';
+import { CLINIC_CATEGORIES } from '../../domain/records/money';
 import type { Visit } from '../../domain/records/visit';
 import type { VisitRecords } from '../../domain/visits/visitInput';
 import { useServices } from '../../services/ServicesContext';
@@ -62,7 +63,7 @@ export const readVisitFormData = async (
     }),
     repository.expenses.list({
       ...newestFirst,
-      where: { category: ['treatment', 'test'] },
+      where: { category: CLINIC_CATEGORIES },
       limit: 1,
     }),
   ]);
