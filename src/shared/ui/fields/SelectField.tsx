@@ -8,9 +8,6 @@ import { Button } from '../Button';
 import { ListRow, RowChevron } from '../ListRow';
 import type { ChoiceProps } from '../option';
 import { Sheet } from '../overlays/Sheet';
-import { FieldError } from './FieldError';
-
-type SelectFieldProps<Value> = ChoiceProps<Value> & { error?: string };
 
 /** A row that opens the platform's picker. `value` must match an option, or the picker shows the first. */
 export const SelectField = <Value extends string>({
@@ -18,8 +15,7 @@ export const SelectField = <Value extends string>({
   options,
   value,
   onChange,
-  error,
-}: SelectFieldProps<Value>): ReactNode => {
+}: ChoiceProps<Value>): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -83,7 +79,6 @@ export const SelectField = <Value extends string>({
           {picker}
         </View>
       )}
-      {error !== undefined && <FieldError error={error} belowRow />}
     </View>
   );
 };
