@@ -1,12 +1,14 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import type { Text } from 'react-native';
 import { AnnouncementsMutedContext } from '../../hooks/useAnnouncement';
-import { ANIMATION_DURATION_MS, TEXT_VARIANTS } from '../../theme/metrics';
+import { ANIMATION_DURATION_MS } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { ScreenReaderContext } from '../viewPlatform';
 
 /** A view cannot take focus until it is mounted natively and on screen. */
 const FOCUS_DELAY_MS = 2 * ANIMATION_DURATION_MS;
+/** Keeps long words whole in a dialog on a 320 pt screen. */
+const MAX_SCALE = 1.8;
 
 type OverlayTitleProps = { title: string; align?: 'center' };
 
@@ -34,7 +36,7 @@ export const OverlayTitle = ({
       role="heading"
       variant="heading"
       align={align}
-      maxScale={TEXT_VARIANTS.title.maxScale}
+      maxScale={MAX_SCALE}
     >
       {title}
     </AppText>

@@ -4,16 +4,34 @@ import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { CARD_GAP } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { useStackedLayout } from '../viewPlatform';
 import { SCROLL_VIEW_TAB_INDEX } from './ScrollContent';
 import { useBottomInset } from './useBottomInset';
 
 /** Keeps the focused field's error line visible above the footer. */
 const FOCUSED_FIELD_MARGIN = 48;
+
+type SubmitErrorProps = { message: string };
+
+/** At large text sizes the notice would fill the space above the keyboard, so it waits until that closes. */
+const SubmitError = ({ message }: SubmitErrorProps): ReactNode => {
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isHidden = useStackedLayout() && isKeyboardVisible;
+  return (
+    <Notice
+      variant="error"
+      message={message}
+      style={isHidden && styles.hidden}
+    />
+  );
+};
 
 type FormContentProps = {
   onSubmit: () => void;
@@ -52,9 +70,7 @@ export const FormContent = ({
           style={styles.footer}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          {submitError !== undefined && (
-            <Notice variant="error" message={submitError} />
-          )}
+          {submitError !== undefined && <SubmitError message={submitError} />}
           <Button
             variant="primary"
             label={submitLabel ?? t('common.save')}
@@ -69,6 +85,7 @@ export const FormContent = ({
 
 const useStyles = createStyleHook(colors => ({
   container: { flex: 1 },
+  hidden: { display: 'none' },
   cards: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   footer: { padding: 12, gap: 8, backgroundColor: colors.canvas },
 }));
