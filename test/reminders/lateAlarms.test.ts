@@ -1,7 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { logDose } from '../../src/features/doses/doseActions';
 import { MINUTE_MS } from '../../src/shared/dates/localDate';
-import { buildMedication } from '../support/records';
 import {
   advanceTo,
   bringToForeground,
@@ -10,10 +9,10 @@ import {
   listBodies,
   listRingTimes,
   saveRecords,
+  MEDICATION_X,
+  MEDICATION_Y,
 } from './support';
 
-const X = buildMedication({ id: 'x', name: 'X', times: ['21:00'] });
-const Y = buildMedication({ id: 'y', name: 'Y', times: ['21:00'] });
 const MIDNIGHT = '2027-04-21T00:00';
 
 /** The first alarms created are late by `delayMinutes`, in order. Later ones are on time. */
@@ -35,8 +34,8 @@ test.each([
   async (_, endDate) => {
     const app = await createLateApp(
       [
-        { ...X, endDate },
-        { ...Y, endDate },
+        { ...MEDICATION_X, endDate },
+        { ...MEDICATION_Y, endDate },
       ],
       [20, 35],
     );
@@ -48,7 +47,7 @@ test.each([
 );
 
 test('a dose logged while its alarm is late does not ring', async () => {
-  const app = await createLateApp([X], [20]);
+  const app = await createLateApp([MEDICATION_X], [20]);
   await advanceTo(app, '2027-04-20T21:05');
   await app.runAction(logDose, {
     doseId: 'x/2027-04-20/slot-0',
@@ -58,9 +57,9 @@ test('a dose logged while its alarm is late does not ring', async () => {
 });
 
 test('a medication renamed while its alarm is late rings once, with the new name', async () => {
-  const app = await createLateApp([X], [20]);
+  const app = await createLateApp([MEDICATION_X], [20]);
   await advanceTo(app, '2027-04-20T21:05');
-  await saveRecords(app, { medications: [{ ...X, name: 'Z' }] });
+  await saveRecords(app, { medications: [{ ...MEDICATION_X, name: 'Z' }] });
   expect(listBodies(await advanceTo(app, MIDNIGHT))).toEqual([
     'Z · 150 IU · 21:00 · Tue, 20 Apr',
   ]);
@@ -75,7 +74,7 @@ test('a late "not yet" does not ring after the dose itself', async () => {
 });
 
 test('an overdue repeat whose alarm was lost rings again the next day', async () => {
-  const app = await createLateApp([X], [Infinity]);
+  const app = await createLateApp([MEDICATION_X], [Infinity]);
   await advanceTo(app, '2027-04-20T21:30');
   await bringToForeground(app);
   expect(await listRingTimes(app, '2027-04-22T00:00')).toContain(

@@ -15,10 +15,10 @@ import {
   listBodies,
   listRingTimes,
   saveRecords,
+  MEDICATION_X,
+  MEDICATION_Y,
 } from './support';
 
-const X = buildMedication({ id: 'x', name: 'X', times: ['21:00'] });
-const Y = buildMedication({ id: 'y', name: 'Y', times: ['21:00'] });
 const TONIGHTS_DOSE_ID = 'x/2027-04-20/slot-0';
 const APPOINTMENT_RECORDS = {
   cycles: [buildCycle()],
@@ -53,7 +53,7 @@ describe.each(['ios', 'android'])('on %s', os => {
     const app = await createReminderApp({
       os,
       now: '2027-04-20T20:40',
-      medications: [X],
+      medications: [MEDICATION_X],
     });
     await app.runAction(logDose, { doseId: TONIGHTS_DOSE_ID, status: 'taken' });
     expect(await listRingTimes(app, '2027-04-22T00:00')).toEqual([
@@ -62,7 +62,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 
   test('Undo restores the reminder', async () => {
-    const app = await createReminderApp({ os, medications: [X] });
+    const app = await createReminderApp({ os, medications: [MEDICATION_X] });
     await app.runAction(logDose, { doseId: TONIGHTS_DOSE_ID, status: 'taken' });
     await app.runAction(undoDose, TONIGHTS_DOSE_ID);
     expect(await listRingTimes(app, '2027-04-21T00:00')).toEqual([
@@ -74,7 +74,7 @@ describe.each(['ios', 'android'])('on %s', os => {
     const app = await createReminderApp({
       os,
       now: '2027-04-20T21:05',
-      medications: [X],
+      medications: [MEDICATION_X],
     });
     await bringToForeground(app);
     expect(await listRingTimes(app, '2027-04-22T00:00')).toEqual([
@@ -85,14 +85,18 @@ describe.each(['ios', 'android'])('on %s', os => {
   test.each([
     [
       'renaming',
-      app => saveRecords(app, { medications: [{ ...X, name: 'Z' }] }),
+      app =>
+        saveRecords(app, { medications: [{ ...MEDICATION_X, name: 'Z' }] }),
     ],
     ['stopping', app => app.runAction(stopMedications, ['x'])],
     ['deleting', app => app.runAction(deleteMedication, 'x')],
   ])(
     '%s clears only that medication from the display',
     async (_, editMedication) => {
-      const app = await createReminderApp({ os, medications: [X, Y] });
+      const app = await createReminderApp({
+        os,
+        medications: [MEDICATION_X, MEDICATION_Y],
+      });
       await advanceTo(app, '2027-04-20T21:05');
       await editMedication(app);
       expect(listBodies(app.notifications.listDelivered())).toEqual([
@@ -102,7 +106,10 @@ describe.each(['ios', 'android'])('on %s', os => {
   );
 
   test('deleting one medication leaves the other ringing', async () => {
-    const app = await createReminderApp({ os, medications: [X, Y] });
+    const app = await createReminderApp({
+      os,
+      medications: [MEDICATION_X, MEDICATION_Y],
+    });
     await app.runAction(deleteMedication, 'x');
     expect(listBodies(await advanceTo(app, '2027-04-21T00:00'))).toEqual([
       'Y · 150 IU · 21:00',
@@ -110,7 +117,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 
   test('the sound switch changes only the sound', async () => {
-    const app = await createReminderApp({ os, medications: [X] });
+    const app = await createReminderApp({ os, medications: [MEDICATION_X] });
     const [audibleTrigger] = app.notifications.listScheduled();
     await app.runAction(savePreferences, { soundEnabled: false });
     expect(audibleTrigger.hasSound).toBe(true);
@@ -122,7 +129,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   test('a name that looks like HTML is shown as typed', async () => {
     const app = await createReminderApp({
       os,
-      medications: [{ ...X, name: '<b>A</b> &lt; B' }],
+      medications: [{ ...MEDICATION_X, name: '<b>A</b> &lt; B' }],
     });
     expect(listBodies(app.notifications.listScheduled())).toEqual([
       '<b>A</b> &lt; B · 150 IU · 21:00',
@@ -132,7 +139,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   test('a repeat that has an end states it', async () => {
     const app = await createReminderApp({
       os,
-      medications: [{ ...X, endDate: '2027-08-25' }],
+      medications: [{ ...MEDICATION_X, endDate: '2027-08-25' }],
     });
     expect(listBodies(app.notifications.listScheduled())).toEqual([
       'X · 150 IU · 21:00 · until 25 Aug',
@@ -172,7 +179,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 
   test('cancelAllReminders leaves nothing scheduled or displayed', async () => {
-    const app = await createReminderApp({ os, medications: [X] });
+    const app = await createReminderApp({ os, medications: [MEDICATION_X] });
     await advanceTo(app, '2027-04-20T21:05');
     await app.runAction(cancelAllReminders);
     expect([
@@ -183,7 +190,7 @@ describe.each(['ios', 'android'])('on %s', os => {
 });
 
 test('notifications follow the language setting', async () => {
-  const app = await createReminderApp({ medications: [X] });
+  const app = await createReminderApp({ medications: [MEDICATION_X] });
   await app.runAction(savePreferences, { language: 'ja' });
   expect(app.notifications.listScheduled()).toMatchObject([
     { title: 'お薬の時間です', actions: [{}, { title: '10分後に再通知' }] },
@@ -192,7 +199,9 @@ test('notifications follow the language setting', async () => {
 
 describe('notificationIds', () => {
   test('lists the triggers of the medication', async () => {
-    const app = await createReminderApp({ medications: [X, Y] });
+    const app = await createReminderApp({
+      medications: [MEDICATION_X, MEDICATION_Y],
+    });
     expect(await app.repository.medications.get('x')).toMatchObject({
       notificationIds: [app.notifications.listScheduled()[0].id],
     });
@@ -200,7 +209,7 @@ describe('notificationIds', () => {
 
   test('is emptied for a course that ended while the app was closed', async () => {
     const app = await createReminderApp({
-      medications: [{ ...X, endDate: '2027-04-22' }],
+      medications: [{ ...MEDICATION_X, endDate: '2027-04-22' }],
     });
     await advanceTo(app, '2027-05-20T12:00');
     await bringToForeground(app);
@@ -210,7 +219,7 @@ describe('notificationIds', () => {
   });
 
   test('is not written by a re-plan that changes nothing', async () => {
-    const app = await createReminderApp({ medications: [X] });
+    const app = await createReminderApp({ medications: [MEDICATION_X] });
     app.device.shouldFailWrite = jest.fn();
     await bringToForeground(app);
     expect(app.device.shouldFailWrite).not.toHaveBeenCalled();

@@ -5,6 +5,13 @@ import { toLocalDateTime } from '../../src/shared/dates/localDate';
 import { buildMedication, createSeedChanges } from '../support/records';
 import { createTestDevice, createTestServices } from '../support/testDevice';
 
+export const MEDICATION_X = buildMedication({
+  id: 'x',
+  name: 'X',
+  times: ['21:00'],
+});
+export const MEDICATION_Y = { ...MEDICATION_X, id: 'y', name: 'Y' };
+
 /** Does what index.js does. As in a background launch, nothing is initialized until an event arrives. */
 export const startProcess = (device, serviceOverrides = {}) => {
   const runtime = createRuntime({
