@@ -119,14 +119,14 @@ test('editing a stopped medication keeps its stop time', async () => {
   expect((await app.readMedication()).stoppedAt).toBe('2027-04-12T10:00');
 });
 
-test('a dose change event has both amounts', () => {
+test('a dose change event has its date and the new amount', () => {
   const medication = changeDose(buildMedication(), {
     dose: 225,
     fromDate: TODAY,
   });
   expect(
     listMedicationEvents(medication, { from: TODAY, to: TODAY }),
-  ).toMatchObject([{ type: 'doseChanged', previousDose: 150, dose: 225 }]);
+  ).toMatchObject([{ type: 'doseChanged', date: TODAY, dose: 225 }]);
 });
 
 test('a stop cancels the events planned after it', () => {

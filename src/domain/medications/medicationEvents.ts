@@ -11,8 +11,7 @@ import type { Medication } from '../records/medication';
 import { getCourseDates } from './course';
 
 type EventDetails =
-  | { type: 'started' | 'stopped' | 'ended' | 'resumed' }
-  | { type: 'doseChanged'; previousDose: number }
+  | { type: 'started' | 'stopped' | 'ended' | 'resumed' | 'doseChanged' }
   | { type: 'oneOff'; time: LocalTime };
 
 /** `dose` and `unit` are those in effect on `date`. */
@@ -44,7 +43,6 @@ export const listDoseChanges = (medication: Medication): MedicationEvent[] =>
   medication.pastRegimens.flatMap(({ untilDate, dose, unit }) => {
     const event = createEvent(medication, shiftDate(untilDate, 1), {
       type: 'doseChanged',
-      previousDose: dose,
     });
     const isChanged = event.dose !== dose || event.unit !== unit;
     return isChanged && isDateInCourse(medication, event.date) ? [event] : [];
