@@ -84,7 +84,7 @@ const OptionalSection = ({ section }: SectionProps): ReactNode => {
   );
 };
 
-/** Memoised, so that it renders only when the visit type changes. */
+/** Memoized, so that it renders only when the visit type changes. */
 export const VisitFields = memo((): ReactNode => {
   const { form } = useVisitForm();
   const usualSections =
