@@ -9,7 +9,7 @@ import * as cycleActions from '../../src/features/cycles/cycleActions';
 import * as doseActions from '../../src/features/doses/doseActions';
 import * as medicationActions from '../../src/features/medications/medicationActions';
 import { completeOnboarding } from '../../src/features/onboarding/completeOnboarding';
-import * as taxSheet from '../../src/features/paperwork/taxSheet';
+import * as taxActions from '../../src/features/paperwork/taxActions';
 import { snoozeDose } from '../../src/features/reminders/snoozeDose';
 import { deleteAllData } from '../../src/features/settings/deleteAllData';
 import { savePreferences } from '../../src/features/settings/preferences';
@@ -40,7 +40,7 @@ export const ACTIONS = {
   ...medicationActions,
   ...reimbursements,
   ...repayments,
-  ...taxSheet,
+  ...taxActions,
   ...visitActions,
   ...visitDrafts,
   completeOnboarding,

@@ -1,8 +1,6 @@
 import { expect, test } from '@jest/globals';
-import {
-  buildSubsidyText,
-  readSubsidySheet,
-} from '../../src/features/paperwork/subsidySheet';
+import { readSubsidySheet } from '../../src/features/paperwork/subsidySheet';
+import { buildSubsidyText } from '../../src/features/paperwork/subsidyWording';
 import {
   buildExpenses,
   createEnglishFormatter,

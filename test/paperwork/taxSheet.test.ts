@@ -3,10 +3,8 @@ import {
   getTaxNameError,
   listTaxNames,
 } from '../../src/domain/paperwork/taxNames';
-import {
-  readTaxYear,
-  saveTaxNames,
-} from '../../src/features/paperwork/taxSheet';
+import { saveTaxNames } from '../../src/features/paperwork/taxActions';
+import { readTaxYear } from '../../src/features/paperwork/taxSheet';
 import { buildExpenses, YEAR_2027 } from '../costs/support';
 import { buildCycle, buildReimbursement } from '../support/records';
 import { createTestApp } from '../support/testApp';

@@ -7,12 +7,9 @@ import {
 import type { Cycle } from '../../domain/records/cycle';
 import type { Tables } from '../../services/storage/repository';
 import type { DateRange, LocalDate } from '../../shared/dates/localDate';
-import { joinParagraphs } from '../../shared/text/joinParagraphs';
 import { useToday } from '../clock/useClock';
-import { formatAmountLine, formatCoverage } from '../costs/costWording';
 import { readCyclesNewestFirst } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
-import type { Formatter } from '../localisation/formatter';
 
 export const SUBSIDY_BASES = ['cycles', 'dates'] as const;
 
@@ -59,44 +56,4 @@ export const useSubsidySheet = (
     }),
     keepPrevious: true,
   });
-};
-
-export const formatTreatmentDates = (
-  { t, formatDateRange }: Formatter,
-  { treatmentRange }: SubsidySheet,
-): string =>
-  treatmentRange
-    ? formatDateRange(treatmentRange)
-    : t('paperwork.subsidy.noVisits');
-
-export const buildSubsidyText = (
-  formatter: Formatter,
-  sheet: SubsidySheet,
-): string => {
-  const { t } = formatter;
-  return joinParagraphs([
-    [
-      t('paperwork.subsidy.title'),
-      t('common.labelledValue', {
-        label: t('paperwork.subsidy.treatmentDates'),
-        value: formatTreatmentDates(formatter, sheet),
-      }),
-      formatAmountLine(
-        formatter,
-        t('paperwork.subsidy.total'),
-        sheet.totals.total,
-      ),
-    ],
-    ...sheet.payees.map(({ payee, totals }) => [
-      formatAmountLine(
-        formatter,
-        payee || t('paperwork.noPayee'),
-        totals.total,
-      ),
-      ...totals.byCoverage.map(
-        ({ key, amount }) =>
-          `- ${formatAmountLine(formatter, formatCoverage(formatter, key), amount)}`,
-      ),
-    ]),
-  ]);
 };

@@ -3,10 +3,10 @@ import { useToday } from '../../features/clock/useClock';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import type { RouteProps } from '../../features/navigation/routes';
 import {
-  buildSubsidyText,
   createSubsidyScope,
   useSubsidySheet,
 } from '../../features/paperwork/subsidySheet';
+import { buildSubsidyText } from '../../features/paperwork/subsidyWording';
 import { QueryContent } from '../../shared/ui/QueryContent';
 import { Screen } from '../../shared/ui/screen/Screen';
 import { ScrollContent } from '../../shared/ui/screen/ScrollContent';

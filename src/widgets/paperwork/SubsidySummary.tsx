@@ -4,7 +4,7 @@ import type { CostTotals } from '../../domain/costs/totals';
 import type { SubsidySheet } from '../../domain/paperwork/subsidySheet';
 import { formatCoverage } from '../../features/costs/costWording';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { formatTreatmentDates } from '../../features/paperwork/subsidySheet';
+import { formatTreatmentDates } from '../../features/paperwork/subsidyWording';
 import { Card, CardSection, Divider } from '../../shared/ui/Card';
 import { CollapsibleSection } from '../../shared/ui/CollapsibleSection';
 import { EmptyState } from '../../shared/ui/EmptyState';

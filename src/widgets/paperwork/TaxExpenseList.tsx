@@ -9,7 +9,7 @@ import type { Expense } from '../../domain/records/money';
 import { useAction } from '../../features/data/useAction';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { setTaxIncluded } from '../../features/paperwork/taxSheet';
+import { setTaxIncluded } from '../../features/paperwork/taxActions';
 import { CARD_GAP, CARD_PADDING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card, CardSection, CardSegment } from '../../shared/ui/Card';

@@ -10,8 +10,8 @@ import {
 import { useAction } from '../../features/data/useAction';
 import type { Formatter } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { saveTaxNames } from '../../features/paperwork/taxActions';
 import { createTaxNamesFormSchema } from '../../features/paperwork/taxNamesForm';
-import { saveTaxNames } from '../../features/paperwork/taxSheet';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { CardSection } from '../../shared/ui/Card';
