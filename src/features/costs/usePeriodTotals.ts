@@ -10,23 +10,20 @@ import type { LocalDate } from '../../shared/dates/localDate';
 import { useToday } from '../clock/useClock';
 import { readCyclesNewestFirst } from '../cycles/readCycles';
 import { useStoredQuery } from '../data/useStoredQuery';
+import { readCostsByCycle } from './readCostsByCycle';
 
 type PeriodTotal = { period: CostPeriod; total: number };
 
 const readCycleTotals = async (
   tables: Tables<'cycles' | 'expenses'>,
 ): Promise<PeriodTotal[]> => {
-  const [cycles, rows] = await Promise.all([
+  const [cycles, costsByCycle] = await Promise.all([
     readCyclesNewestFirst(tables),
-    tables.expenses.aggregate({
-      groupColumns: ['cycleId'],
-      sumColumn: 'amount',
-    }),
+    readCostsByCycle(tables),
   ]);
-  const totals = new Map(rows.map(({ cycleId, total }) => [cycleId, total]));
   return cycles.map(cycle => ({
     period: { kind: 'cycle', cycle },
-    total: totals.get(cycle.id) ?? 0,
+    total: costsByCycle.get(cycle.id) ?? 0,
   }));
 };
 

@@ -7,6 +7,7 @@ import { isPlannedVisit } from '../../domain/visits/plannedVisit';
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { useToday } from '../clock/useClock';
+import { readCostsByCycle } from '../costs/readCostsByCycle';
 import { useStoredQuery } from '../data/useStoredQuery';
 
 const CYCLE_LIST_TABLES = ['cycles', 'visits', 'expenses'] as const;
@@ -22,22 +23,18 @@ export const readCycleList = async (
   tables: Tables<(typeof CYCLE_LIST_TABLES)[number]>,
   today: LocalDate,
 ): Promise<CycleListItem[]> => {
-  const [cycles, visitGroups, upcomingVisits, expenseGroups] =
-    await Promise.all([
+  const [cycles, visitGroups, upcomingVisits, costsByCycle] = await Promise.all(
+    [
       tables.cycles.list({ orderBy: ['startDate'] }),
       tables.visits.aggregate({ groupColumns: ['cycleId'] }),
       tables.visits.list({ where: { date: { from: today } } }),
-      tables.expenses.aggregate({
-        groupColumns: ['cycleId'],
-        sumColumn: 'amount',
-      }),
-    ]);
+      readCostsByCycle(tables),
+    ],
+  );
   const visitCounts = new Map(
     visitGroups.map(({ cycleId, rowCount }) => [cycleId, rowCount]),
   );
-  const totalCosts = new Map(
-    expenseGroups.map(({ cycleId, total }) => [cycleId, total]),
-  );
+
   const countPlannedVisits = (cycleId: string): number =>
     upcomingVisits.filter(
       visit => visit.cycleId === cycleId && isPlannedVisit(visit, today),
@@ -49,7 +46,7 @@ export const readCycleList = async (
       treatmentOrdinal,
       visitCount:
         (visitCounts.get(cycle.id) ?? 0) - countPlannedVisits(cycle.id),
-      totalCost: totalCosts.get(cycle.id) ?? 0,
+      totalCost: costsByCycle.get(cycle.id) ?? 0,
     }))
     .reverse();
 };

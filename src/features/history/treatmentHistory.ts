@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { group, index, sum } from 'd3-array';
+import { group, sum } from 'd3-array';
 import { getCycleRange } from '../../domain/cycles/cycleDay';
 import {
   countTreatments,
@@ -17,6 +17,7 @@ import type { Cycle } from '../../domain/records/cycle';
 import type { Tables } from '../../services/storage/repository';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { useToday } from '../clock/useClock';
+import { readCostsByCycle } from '../costs/readCostsByCycle';
 import { useStoredQuery } from '../data/useStoredQuery';
 import { readTakenTotals } from '../medications/readMedications';
 
@@ -53,7 +54,7 @@ export const readTreatmentHistory = async (
   tables: Tables<(typeof HISTORY_TABLES)[number]>,
   today: LocalDate,
 ): Promise<TreatmentHistory> => {
-  const [cycles, visits, embryoEntries, costs] = await Promise.all([
+  const [cycles, visits, embryoEntries, costsByCycle] = await Promise.all([
     tables.cycles.list({
       where: { startDate: { to: today } },
       orderBy: ['startDate'],
@@ -61,10 +62,7 @@ export const readTreatmentHistory = async (
     }),
     tables.visits.list({ orderBy: ['date'] }),
     tables.embryoEntries.list({ orderBy: ['sortIndex'] }),
-    tables.expenses.aggregate({
-      groupColumns: ['cycleId'],
-      sumColumn: 'amount',
-    }),
+    readCostsByCycle(tables),
   ]);
   const embryoEntriesByVisit = group(embryoEntries, ({ visitId }) => visitId);
   const visitsByCycle = group(
@@ -74,14 +72,13 @@ export const readTreatmentHistory = async (
     })),
     ({ cycleId }) => cycleId,
   );
-  const costsByCycle = index(costs, ({ cycleId }) => cycleId);
 
   const summaries = await Promise.all(
     cycles.map(async cycle => ({
       ...summarizeVisits(visitsByCycle.get(cycle.id) ?? [], today),
       cycle,
       takenTotals: await readTakenTotals(tables, getCycleRange(cycle, today)),
-      totalCost: costsByCycle.get(cycle.id)?.total ?? 0,
+      totalCost: costsByCycle.get(cycle.id) ?? 0,
     })),
   );
   const storedEmbryos = listStoredEmbryos(embryoEntries, visits, today);
