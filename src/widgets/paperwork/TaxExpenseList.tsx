@@ -92,7 +92,7 @@ export const TaxExpenseList = ({
         </>
       }
       ListEmptyComponent={
-        <Card unpadded>
+        <Card unpadded style={styles.emptyCard}>
           <EmptyState
             icon={Landmark}
             title={t('paperwork.tax.emptyTitle')}
@@ -116,6 +116,7 @@ export const TaxExpenseList = ({
 
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP },
+  emptyCard: { marginTop: CARD_GAP },
   footer: { paddingVertical: CARD_GAP },
   row: {
     paddingLeft: CARD_PADDING,
