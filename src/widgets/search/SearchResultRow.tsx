@@ -15,6 +15,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { RowChevron } from '../../shared/ui/ListRow';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useStackedLayout } from '../../shared/ui/viewPlatform';
 
 const ICONS: Record<RecordKind, LucideIcon> = {
   cycle: RefreshCw,
@@ -40,6 +41,7 @@ export const SearchResultRow = ({
 }: SearchResultRowProps): ReactNode => {
   const { navigate } = useNavigation();
   const styles = useStyles();
+  const isStacked = useStackedLayout();
   const { kind, recordKey, title, subtitle, details } = entry;
 
   const openRecord = (): void => {
@@ -65,9 +67,11 @@ export const SearchResultRow = ({
 
   return (
     <Touchable onPress={openRecord} style={styles.row}>
-      <View style={styles.badge}>
-        <Icon icon={ICONS[kind]} color="ink" size={20} />
-      </View>
+      {!isStacked && (
+        <View style={styles.badge}>
+          <Icon icon={ICONS[kind]} color="ink" size={20} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText>{highlightMatch(title)}</AppText>
         {subtitle !== '' && (

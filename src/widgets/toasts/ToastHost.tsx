@@ -122,6 +122,10 @@ const useStyles = createStyleHook(colors => ({
   errorPill: { backgroundColor: colors.danger },
   passive: { pointerEvents: 'none' },
   message: { paddingVertical: 8 },
-  button: { alignItems: 'center', justifyContent: 'center' },
+  button: {
+    paddingVertical: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   buttonLabel: { textDecorationLine: 'underline' },
 }));

@@ -32,7 +32,7 @@ const HeaderText = ({ title, subtitle }: TableHeader): ReactNode => (
       {title}
     </AppText>
     {subtitle !== undefined && (
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" maxScale={MAX_HEADER_SCALE}>
         {subtitle}
       </AppText>
     )}

@@ -15,12 +15,14 @@ import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/fields/FormTextField';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { useDialog } from '../../../shared/ui/overlays/useDialog';
+import { useStackedLayout } from '../../../shared/ui/viewPlatform';
 
 export const CustomProcedureField = (): ReactNode => {
   const { t, formatProcedure } = useFormatter();
   const { customProcedures } = useSettings();
   const { form, setField } = useVisitForm();
   const text = useWatch({ control: form.control, name: 'typedProcedure' });
+  const isStacked = useStackedLayout();
   const canAdd = text.trim() !== '' && shortTextSchema.safeParse(text).success;
 
   const addProcedure = (): void => {
@@ -36,8 +38,8 @@ export const CustomProcedureField = (): ReactNode => {
   };
 
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
+    <View style={!isStacked && styles.row}>
+      <View style={!isStacked && styles.field}>
         <FormTextField
           form={form}
           name="typedProcedure"
@@ -50,7 +52,7 @@ export const CustomProcedureField = (): ReactNode => {
         label={t('visits.procedures.add')}
         disabled={!canAdd}
         onPress={addProcedure}
-        style={styles.button}
+        style={isStacked ? styles.stackedButton : styles.button}
       />
     </View>
   );
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   field: { flex: 1 },
   button: { marginTop: 4 },
+  stackedButton: { marginBottom: 12 },
 });
