@@ -13,10 +13,13 @@ const WCAG_22_AA_TAGS = [
 ];
 
 const findViolations = async page => {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder evaluates axeSource on every run, which takes longer than the checks.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, and the default mode opens a second page for every run.
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ reporter: 'no-passes' })
     .withTags(WCAG_22_AA_TAGS)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
