@@ -49,6 +49,12 @@ test('a failed save is spoken', async ({ app, phone }) => {
   await expect(getSpokenTexts(phone)).toHaveText(['Could not save']);
 });
 
+test('the period is spoken when it changes', async ({ app, phone }) => {
+  await selectTab(app, 'Costs');
+  await tapButton(app, 'Previous month');
+  await expect(getSpokenTexts(phone)).toHaveText(['March 2027']);
+});
+
 test("a sheet's title takes the focus", async ({ app, phone }) => {
   await selectTab(app, 'Costs');
   await tapButton(app, 'Paperwork');

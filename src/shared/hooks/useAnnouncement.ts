@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { ScreenReaderContext } from '../ui/viewPlatform';
 
 /** True inside hidden content: `aria-hidden` does not silence announcements. */
@@ -13,4 +13,12 @@ export const useAnnouncement = (message: string | undefined): void => {
     // Unqueued, each announcement interrupts the previous one in VoiceOver.
     screenReader.announceForAccessibilityWithOptions(message, { queue: true });
   }, [isMuted, message, screenReader]);
+};
+
+/** Like useAnnouncement, but silent until `message` first changes. */
+export const useChangeAnnouncement = (message: string): void => {
+  const [initialMessage, setInitialMessage] = useState<string | null>(message);
+  if (initialMessage !== null && message !== initialMessage)
+    setInitialMessage(null);
+  useAnnouncement(initialMessage === null ? message : undefined);
 };

@@ -7,6 +7,7 @@ import {
   getCalendarMonthRange,
   type DateRange,
 } from '../../shared/dates/localDate';
+import { useChangeAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { AppText } from '../../shared/ui/AppText';
 import { IconButton } from '../../shared/ui/IconButton';
 
@@ -20,6 +21,8 @@ export const MonthHeader = ({
   onChange,
 }: MonthHeaderProps): ReactNode => {
   const { t, formatDate } = useFormatter();
+  const title = formatDate(month.from, 'monthYear');
+  useChangeAnnouncement(title);
   return (
     <View style={styles.row}>
       <IconButton
@@ -33,7 +36,7 @@ export const MonthHeader = ({
         align="center"
         style={styles.title}
       >
-        {formatDate(month.from, 'monthYear')}
+        {title}
       </AppText>
       <IconButton
         icon={ChevronRight}

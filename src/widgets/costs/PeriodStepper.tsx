@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CalendarUnit } from '../../domain/costs/period';
 import { useFormatter } from '../../features/localisation/useFormatter';
+import { useChangeAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -28,6 +29,7 @@ export const PeriodStepper = ({
   onTitlePress,
 }: PeriodStepperProps): ReactNode => {
   const { t } = useFormatter();
+  useChangeAnnouncement(title);
   const titleText = <AppText align="center">{title}</AppText>;
   return (
     <View style={styles.row}>
