@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoverableView } from './CoverableView';
 import { Dialog, type DialogOptions } from './Dialog';
@@ -23,6 +23,9 @@ export const OverlayProvider = ({
       new Promise<string | null>(resolve => setRequest({ options, resolve })),
     [],
   );
+
+  // A dialog that another replaces is cancelled, because its caller would otherwise wait forever.
+  useEffect(() => () => request?.resolve(null), [request]);
 
   const handleChoice = (choice: string | null): void => {
     setRequest(null);
