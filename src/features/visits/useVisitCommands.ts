@@ -4,6 +4,7 @@ import type { VisitInput, VisitRecords } from '../../domain/visits/visitInput';
 import { useDialog } from '../../shared/ui/overlays/useDialog';
 import { useAction } from '../data/useAction';
 import { useFormatter } from '../localisation/useFormatter';
+import { useScheduleConfirmation } from '../medications/useScheduleConfirmation';
 import { requestReminderOptIn } from '../reminders/reminderSlice';
 import { setSharedVisit } from '../sharing/sharedVisitSlice';
 import { useShowToast } from '../toasts/useShowToast';
@@ -18,9 +19,13 @@ export const useSaveVisit = (
   const { t } = formatter;
   const dispatch = useDispatch();
   const showToast = useShowToast();
+  const confirmSchedule = useScheduleConfirmation();
   const runSave = useAction(saveVisit);
 
   return async visit => {
+    for (const { schedule } of visit.prescriptions) {
+      if (schedule && !(await confirmSchedule(schedule))) return false;
+    }
     const outcome = await runSave({ ...visit, originCycleId });
     if (!outcome.succeeded) return false;
     const { result } = outcome;

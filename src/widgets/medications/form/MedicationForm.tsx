@@ -4,10 +4,6 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
-  isNewPastOneOff,
-  type Schedule,
-} from '../../../domain/medications/createMedication';
-import {
   findRevisionError,
   type MedicationWithLogs,
 } from '../../../domain/medications/reviseMedication';
@@ -19,13 +15,12 @@ import {
   medicationFormSchema,
   type MedicationFormValues,
 } from '../../../features/medications/medicationForm';
-import { formatSchedule } from '../../../features/medications/scheduleWording';
+import { useScheduleConfirmation } from '../../../features/medications/useScheduleConfirmation';
 import { requestReminderOptIn } from '../../../features/reminders/reminderSlice';
 import { useServices } from '../../../services/ServicesContext';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { SwitchField } from '../../../shared/ui/fields/SwitchField';
 import { Notice } from '../../../shared/ui/Notice';
-import { useDialog } from '../../../shared/ui/overlays/useDialog';
 import { FormContent } from '../../../shared/ui/screen/FormContent';
 import { useUnsavedChangesGuard } from '../../../shared/ui/screen/useUnsavedChangesGuard';
 import { ScheduleEditor } from '../ScheduleEditor';
@@ -46,10 +41,9 @@ export const MedicationForm = ({
   stored,
   notice,
 }: MedicationFormProps): ReactNode => {
-  const formatter = useFormatter();
-  const { t } = formatter;
-  const { clock, createId } = useServices();
-  const { requestConfirmation } = useDialog();
+  const { t } = useFormatter();
+  const { createId } = useServices();
+  const confirmSchedule = useScheduleConfirmation();
   const dispatch = useDispatch();
   const today = useToday();
   const runSave = useAction(saveMedication);
@@ -68,22 +62,8 @@ export const MedicationForm = ({
   const revisionError =
     stored && findRevisionError(stored, { frequency, startDate }, today);
 
-  // A one-off in the past is usually a wrong date, such as today's for "tonight at 00:30".
-  const confirmSchedule = async (schedule: Schedule): Promise<boolean> => {
-    if (!isNewPastOneOff(schedule, stored?.medication, clock.getNow()))
-      return true;
-    return requestConfirmation({
-      title: t('medications.pastOneOff.title'),
-      message: t('medications.pastOneOff.message', {
-        schedule: formatSchedule(formatter, schedule),
-      }),
-      confirmLabel: t('medications.pastOneOff.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    });
-  };
-
   const submitForm = form.handleSubmit(async values => {
-    if (!(await confirmSchedule(values.schedule))) return;
+    if (!(await confirmSchedule(values.schedule, stored?.medication))) return;
     const isDoseUnchanged =
       form.getValues('dose') === form.formState.defaultValues?.dose;
     const outcome = await runSave({ ...values, id, isDoseUnchanged });

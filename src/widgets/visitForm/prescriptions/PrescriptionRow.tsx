@@ -17,6 +17,7 @@ import { RouteField } from '../../medications/RouteField';
 import { ScheduleEditor } from '../../medications/ScheduleEditor';
 import { UnitField } from '../../medications/UnitField';
 import { FieldChips, FieldInset } from '../formParts';
+import { LinkedMedicationNotice } from './LinkedMedicationNotice';
 
 type DuplicateWarningProps = { name: string };
 
@@ -123,10 +124,7 @@ export const PrescriptionRow = ({ index }: PrescriptionRowProps): ReactNode => {
         />
       ) : (
         <CardSection>
-          <Notice
-            variant="done"
-            message={t('visits.prescriptions.scheduled')}
-          />
+          <LinkedMedicationNotice row={row} />
         </CardSection>
       )}
       {row.schedule && (
