@@ -1,4 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { reviseRegimens } from '../../src/domain/medications/regimens';
 import { buildMedication } from '../support/records';
 import { setTimeZone } from '../support/timeZone';
 import {
@@ -8,6 +9,7 @@ import {
   createReminderApp,
   listBodies,
   listRingTimes,
+  saveRecords,
   startProcess,
 } from './support';
 
@@ -38,6 +40,18 @@ describe.each(['ios', 'android'])('on %s', os => {
     ]);
     expect(secureStore.read).not.toHaveBeenCalled();
   });
+
+  test.each([{ dose: 225 }, { times: ['23:30'] }])(
+    'yesterday’s undated reminder is cleared by a change to %j',
+    async changes => {
+      const app = await createReminderApp({ os, medications: [X] });
+      await advanceTo(app, '2027-04-21T10:00');
+      await saveRecords(app, {
+        medications: [reviseRegimens(X, '2027-04-21', changes)],
+      });
+      expect(app.notifications.listDelivered()).toEqual([]);
+    },
+  );
 
   test('a tap after midnight highlights the previous day’s dose', async () => {
     const app = await createReminderApp({ os, medications: [X] });

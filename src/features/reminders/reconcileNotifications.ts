@@ -1,3 +1,4 @@
+import { getRegimenOnDate } from '../../domain/doses/schedule';
 import {
   listOverdueReminders,
   type SystemNotifications,
@@ -16,6 +17,7 @@ import {
   listRemindersInEffect,
 } from '../../domain/reminders/remindersInEffect';
 import type { ReminderRequest } from '../../services/reminders/reminderService';
+import { toLocalDate } from '../../shared/dates/localDate';
 import { buildReminderContent, type WordingOptions } from './reminderWording';
 
 /** notifee rejects a timestamp that has passed by the time it is validated. */
@@ -43,10 +45,20 @@ const isContentEqual = (
   first.body === second.body &&
   first.hasSound === second.hasSound;
 
+const hasRegimenChanged = (reminder: Reminder, now: Date): boolean => {
+  if (!('dose' in reminder)) return false;
+  const { medication, date } = reminder.dose;
+  return (
+    getRegimenOnDate(medication, date) !==
+    getRegimenOnDate(medication, toLocalDate(now))
+  );
+};
+
 const isStale = (
   displayed: DisplayedReminder,
   remindersInEffect: readonly Reminder[],
   wording: WordingOptions,
+  now: Date,
 ): boolean => {
   if (displayed.payload.kind === 'expiry') return false;
   const reminder = remindersInEffect.find(candidate =>
@@ -54,7 +66,9 @@ const isStale = (
   );
   return (
     !reminder ||
-    buildReminderContent(reminder, wording).subject !== displayed.subject
+    buildReminderContent(reminder, wording).subject !== displayed.subject ||
+    // A repeat shows no date, so yesterday's amount or time would be read as today's.
+    (displayed.payload.kind === 'daily' && hasRegimenChanged(reminder, now))
   );
 };
 
@@ -91,7 +105,7 @@ export const reconcileNotifications = ({
     requests: requests.filter(({ id }) => !retainedIds.includes(id)),
     retainedIds,
     staleDisplayedIds: system.displayed
-      .filter(displayed => isStale(displayed, remindersInEffect, wording))
+      .filter(displayed => isStale(displayed, remindersInEffect, wording, now))
       .map(({ id }) => id),
   };
 };
