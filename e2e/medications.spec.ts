@@ -69,6 +69,19 @@ test('a one-off for tomorrow offers no dose today', async ({ page, app }) => {
   await expect(getTakenButtons(app)).toHaveCount(0);
 });
 
+test('the twelfth time of day replaces "Add a time" with the limit', async ({
+  page,
+  app,
+}) => {
+  await openFilledForm(page, app);
+  for (let timeCount = 1; timeCount < 12; timeCount += 1)
+    await tapButton(app, 'Add a time');
+  await expect(
+    getText(app, 'A medication can have up to 12 times a day'),
+  ).toBeVisible();
+  await expect(getButton(app, 'Add a time')).toBeHidden();
+});
+
 test('a one-off whose time has passed is saved only after a confirmation', async ({
   page,
   app,

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { getCycleDay } from '../../src/domain/cycles/cycleDay';
 import { findCycleError } from '../../src/domain/cycles/cycleValidation';
 import { shiftDate } from '../../src/shared/dates/localDate';
+import { buildCycle } from '../support/records';
 import {
   buildAppointment,
   createVisitTestApp,
@@ -19,6 +20,14 @@ test('a visit is assigned to the cycle that contains its date', async () => {
   expect(await app.repository.visits.list()).toMatchObject([
     { cycleId: 'march' },
   ]);
+});
+
+test('a scan on DAY 43 saves in an open cycle with a positive outcome', async () => {
+  const app = await createVisitTestApp({
+    cycles: [buildCycle({ startDate: '2027-03-09', outcome: 'positive' })],
+  });
+  const { cycle } = await submitForm(app, { date: '2027-04-20' });
+  expect(getCycleDay(cycle, '2027-04-20')).toBe(43);
 });
 
 test('a date in no cycle is refused with two fixes', async () => {
