@@ -15,11 +15,7 @@ const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const ACTION_NAMES = Object.keys(ACTION_INPUTS);
 
 /** These run inside or after the other actions, and their writes are failed there. */
-const NESTED_ACTION_NAMES = [
-  'cancelAllReminders',
-  'finishPendingOperations',
-  'replanReminders',
-];
+const NESTED_ACTION_NAMES = ['finishPendingOperations', 'replanReminders'];
 
 const ignoreError = () => undefined;
 

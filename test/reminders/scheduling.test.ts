@@ -4,7 +4,6 @@ import {
   deleteMedication,
   stopMedications,
 } from '../../src/features/medications/medicationActions';
-import { cancelAllReminders } from '../../src/features/reminders/cancelAllReminders';
 import { savePreferences } from '../../src/features/settings/preferences';
 import { buildCycle, buildMedication, buildVisit } from '../support/records';
 import {
@@ -178,10 +177,10 @@ describe.each(['ios', 'android'])('on %s', os => {
     ]);
   });
 
-  test('cancelAllReminders leaves nothing scheduled or displayed', async () => {
+  test('cancelAll leaves nothing scheduled or displayed', async () => {
     const app = await createReminderApp({ os, medications: [MEDICATION_X] });
     await advanceTo(app, '2027-04-20T21:05');
-    await app.runAction(cancelAllReminders);
+    await app.services.reminders.cancelAll();
     expect([
       ...app.notifications.listScheduled(),
       ...app.notifications.listDelivered(),

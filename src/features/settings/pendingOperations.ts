@@ -1,7 +1,6 @@
 import { createSaveChange, type Change } from '../../domain/records/changes';
 import type { SecureSettings } from '../../domain/records/settings';
 import type { Action } from '../data/action';
-import { cancelAllReminders } from '../reminders/cancelAllReminders';
 
 /** Work that cannot join a SQL transaction, in the order in which it runs. Each must be idempotent. */
 const OPERATIONS = {
@@ -9,7 +8,7 @@ const OPERATIONS = {
     settings === null
       ? secureStore.remove()
       : secureStore.write(JSON.stringify(settings)),
-  cancelReminders: context => cancelAllReminders(context),
+  cancelReminders: ({ services }) => services.reminders.cancelAll(),
   removeTemporaryFiles: ({ services }) => services.files.removeTemporaryFiles(),
   vacuumDatabase: ({ services }) => services.database.execute('VACUUM'),
 } satisfies Record<string, Action<unknown, unknown>>;
