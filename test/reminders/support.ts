@@ -1,9 +1,9 @@
-import { createRuntime } from '../../src/app/createRuntime';
 import { createReminderEventHandler } from '../../src/app/reminderEventHandler';
 import { registerNotifeeHandlers } from '../../src/services/reminders/notifeeEvents';
 import { toLocalDateTime } from '../../src/shared/dates/localDate';
 import { buildMedication, createSeedChanges } from '../support/records';
-import { createTestDevice, createTestServices } from '../support/testDevice';
+import { createAppProcess } from '../support/testApp';
+import { createTestDevice } from '../support/testDevice';
 
 export const MEDICATION_X = buildMedication({
   id: 'x',
@@ -14,18 +14,12 @@ export const MEDICATION_Y = { ...MEDICATION_X, id: 'y', name: 'Y' };
 
 /** Does what index.js does. As in a background launch, nothing is initialized until an event arrives. */
 export const startProcess = (device, serviceOverrides = {}) => {
-  const runtime = createRuntime({
-    ...createTestServices(device),
-    ...serviceOverrides,
-  });
-  const { actionQueue } = runtime;
+  const app = createAppProcess(device, serviceOverrides);
   registerNotifeeHandlers(
     device.notifications.platform,
-    createReminderEventHandler(runtime),
+    createReminderEventHandler(app),
   );
-  const runAction = (action, input) =>
-    actionQueue.runAction(action, input).finally(actionQueue.waitUntilIdle);
-  return { ...runtime, device, notifications: device.notifications, runAction };
+  return { ...app, notifications: device.notifications };
 };
 
 export const bringToForeground = async app => {

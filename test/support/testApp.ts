@@ -2,14 +2,12 @@ import { createRuntime } from '../../src/app/createRuntime';
 import { createSeedChanges } from './records';
 import { createTestDevice, createTestServices } from './testDevice';
 
-/** Starts an app process on `device`, without a React tree. Calling it again simulates a restart. */
-export const launchApp = async (device, serviceOverrides = {}) => {
+/** An app process on `device`, without a React tree and not yet initialized. */
+export const createAppProcess = (device, serviceOverrides = {}) => {
   const runtime = createRuntime({
     ...createTestServices(device),
     ...serviceOverrides,
   });
-  await runtime.initialize();
-  await runtime.actionQueue.waitUntilIdle();
 
   /** Runs `action` and waits for the reminder re-plan that follows it. */
   const runAction = (action, input) =>
@@ -18,6 +16,14 @@ export const launchApp = async (device, serviceOverrides = {}) => {
       .finally(runtime.actionQueue.waitUntilIdle);
 
   return { ...runtime, device, runAction };
+};
+
+/** Calling it again on the same `device` simulates a restart. */
+export const launchApp = async (device, serviceOverrides = {}) => {
+  const app = createAppProcess(device, serviceOverrides);
+  await app.initialize();
+  await app.actionQueue.waitUntilIdle();
+  return app;
 };
 
 /** Launches the app on a new device. `records` maps table names to the rows to store first. */
