@@ -1,6 +1,7 @@
 import {
   countDaysBetween,
   DAY_MS,
+  getLaterDate,
   HOUR_MS,
   shiftDate,
   toInstant,
@@ -49,7 +50,7 @@ const getHorizonDate = (
     interval: intervalDays,
   }[frequency];
   return shiftDate(
-    startDate > today ? startDate : today,
+    getLaterDate(startDate, today),
     Math.min(daysPerDose * MAX_TRIGGER_COUNT, MAX_HORIZON_DAYS),
   );
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import {
+  getLaterDate,
   shiftDate,
   toInstant,
   toLocalDate,
@@ -66,6 +67,6 @@ export const getAnnouncedDose = (
   const today = toLocalDate(instant);
   const latestDate =
     toInstant(today, dose.time) <= instant ? today : shiftDate(today, -1);
-  const date = latestDate > dose.date ? latestDate : dose.date;
+  const date = getLaterDate(latestDate, dose.date);
   return { id: createDoseId({ ...dose, date }), date };
 };
