@@ -36,7 +36,7 @@ export const formatDueTitle = (
     ? t('reminders.notification.hiddenTitle')
     : t('reminders.notification.dueTitle');
 
-const formatDoseTitle = (
+const formatReminderTitle = (
   { kind, dose }: DoseReminder,
   { formatter, hideMedicationNames }: WordingOptions,
 ): string => {
@@ -89,7 +89,7 @@ const formatReminderText = (
     ? ''
     : joinParts(medication.name, formatDose(dose, unit));
   return {
-    title: formatDoseTitle(reminder, options),
+    title: formatReminderTitle(reminder, options),
     body: joinParts(subject, time, formatDoseDate(reminder, options.formatter)),
     subject,
   };

@@ -12,7 +12,7 @@ type PlanMetadata = {
   storedTimeZone: string | null;
 };
 
-const listNotificationIdChanges = async (
+const prepareNotificationIdChanges = async (
   { medications }: Tables<'medications'>,
   triggerIds: readonly string[],
 ): Promise<Change[]> => {
@@ -38,7 +38,7 @@ const listNotificationIdChanges = async (
 };
 
 /** The zone is tracked only while a medication is running, because only then does a change matter. */
-const listTimeZoneChanges = (
+const createTimeZoneChanges = (
   { medications, storedTimeZone }: PlanMetadata,
   systemTimeZone: string,
 ): Change[] => {
@@ -57,6 +57,6 @@ export const savePlanMetadata = async (
   metadata: PlanMetadata,
 ): Promise<void> =>
   repository.commit([
-    ...(await listNotificationIdChanges(repository, metadata.triggerIds)),
-    ...listTimeZoneChanges(metadata, services.clock.getTimeZone()),
+    ...(await prepareNotificationIdChanges(repository, metadata.triggerIds)),
+    ...createTimeZoneChanges(metadata, services.clock.getTimeZone()),
   ]);
