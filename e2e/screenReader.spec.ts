@@ -7,9 +7,7 @@ import {
   tapButton,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-
-const getSpokenTexts = phone =>
-  phone.getByRole('region', { name: 'Spoken' }).getByRole('listitem');
+import { getSpokenTexts, setWritesFailing } from './support/phone';
 
 test.beforeEach(async ({ page, phone }) => {
   const medications = [buildMedication({ times: ['08:00', '21:00'] })];
@@ -44,7 +42,7 @@ test("a field's error is spoken", async ({ app, phone }) => {
 });
 
 test('a failed save is spoken', async ({ app, phone }) => {
-  await phone.getByLabel('Fail writes').check();
+  await setWritesFailing(phone, true);
   await tapButton(app, 'Taken: Gonal-f 150 IU, 08:00');
   await expect(getSpokenTexts(phone)).toHaveText(['Could not save']);
 });

@@ -9,6 +9,7 @@ export const getScheduledReminders = phone =>
 export const getDeliveredReminders = phone =>
   getRegionItems(phone, 'Delivered');
 export const getSharedMessages = phone => getRegionItems(phone, 'Shared');
+export const getSpokenTexts = phone => getRegionItems(phone, 'Spoken');
 
 /** Taps the most recently delivered notification. */
 export const tapNotification = phone =>
