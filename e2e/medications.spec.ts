@@ -1,24 +1,15 @@
-import { buildMedication } from '../test/support/records';
 import {
   chooseOption,
   fillFields,
   getButton,
   getField,
   getText,
-  openApp,
-  selectTab,
   tapButton,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { composeText } from './support/ime';
+import { getTakenButtons, openMeds } from './support/medications';
 import { expectFailedSave } from './support/phone';
-import { countTaps } from './support/tapCounter';
-
-const openMeds = async (page, ...medications) => {
-  const preferences = [{ id: 'notificationsEnabled', value: true }];
-  await openApp(page, { records: { medications, preferences } });
-  await selectTab(page, 'Meds');
-};
 
 const openFilledForm = async (page, app) => {
   await openMeds(page);
@@ -26,11 +17,6 @@ const openFilledForm = async (page, app) => {
   await getField(app, 'Name').fill('Lutinus');
   await getField(app, 'Dose').fill('１');
 };
-
-const openEditForm = app =>
-  app.getByRole('button', { name: /^Gonal-f/ }).click();
-
-const getTakenButtons = app => app.getByRole('button', { name: /^Taken/ });
 
 test('a course with a preset, a length and a later first dose is scheduled as summarized', async ({
   page,
@@ -158,17 +144,6 @@ test('a known name typed in full fills the unit and is left as typed', async ({
   await expect(getField(app, 'Name')).toHaveValue('gonal-F');
 });
 
-test('renaming to a known name keeps the unit of the entered dose', async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication());
-  await openEditForm(app);
-  await getField(app, 'Name').fill('Rekovelle');
-  await getButton(app, 'Rekovelle').waitFor();
-  await expect(getField(app, 'Unit')).toHaveValue('IU');
-});
-
 test('a composed name and a custom unit are saved intact', async ({
   page,
   app,
@@ -187,109 +162,3 @@ test('a failed save keeps the form', async ({ page, app, phone }) => {
   await expectFailedSave(app, phone);
   await expect(getField(app, 'Name')).toHaveValue('Lutinus');
 });
-
-test('moving the time of a taken dose does not offer it again', async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication());
-  await getTakenButtons(app).click();
-  await openEditForm(app);
-  await getField(app, 'Time').fill('15:00');
-  await tapButton(app, 'Save');
-  await expect(getText(app, '150 IU · Every day at 15:00')).toBeVisible();
-  await expect(getTakenButtons(app)).toHaveCount(0);
-});
-
-test('a start date after a taken dose cannot be saved', async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication());
-  await getTakenButtons(app).click();
-  await openEditForm(app);
-  await getField(app, 'Start date').fill('2027-04-21');
-  await expect(app.getByRole('alert')).toContainText('does not fit the doses');
-  await expect(getButton(app, 'Save')).toBeDisabled();
-});
-
-test('a dose change from today takes at most 4 taps', async ({ page, app }) => {
-  await openMeds(page, buildMedication());
-  const tapCount = await countTaps(page, async () => {
-    await tapButton(app, 'Change dose: Gonal-f');
-    await getField(app, 'New dose').click();
-    await page.keyboard.type('225');
-    await tapButton(app, 'Save');
-  });
-  expect(tapCount).toBeLessThanOrEqual(4);
-  await expect(getButton(app, 'Taken: Gonal-f 225 IU, 08:00')).toBeVisible();
-});
-
-test("a dose change from tomorrow leaves today's dose", async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication());
-  await tapButton(app, 'Change dose: Gonal-f');
-  await getField(app, 'New dose').fill('225');
-  await chooseOption(app, 'Tomorrow');
-  await tapButton(app, 'Save');
-  await expect(getButton(app, 'Taken: Gonal-f 150 IU, 08:00')).toBeVisible();
-  await expect(getText(app, '225 IU from Wed, 21 Apr')).toBeVisible();
-});
-
-test('using a past medication again takes at most 4 taps', async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication({ endDate: '2027-04-16' }));
-  const tapCount = await countTaps(page, async () => {
-    await tapButton(app, 'Use again: Gonal-f');
-    await tapButton(app, 'Save');
-  });
-  expect(tapCount).toBeLessThanOrEqual(4);
-  await expect(getText(app, 'Day 1 of 5 · until 24 Apr')).toBeVisible();
-  await expect(getText(app, '12 – 16 Apr 2027')).toBeVisible();
-});
-
-test('Stop all can be undone from its toast', async ({ page, app }) => {
-  await openMeds(
-    page,
-    buildMedication(),
-    buildMedication({ id: 'other', name: 'hMG' }),
-  );
-  await tapButton(app, 'Stop all');
-  await tapButton(app.getByRole('alertdialog'), 'Stop all');
-  await expect(getText(app, 'No current medications')).toBeVisible();
-  await tapButton(app, 'Undo');
-  await expect(getTakenButtons(app)).toHaveCount(2);
-});
-
-test('turning Active off moves a medication to the past list', async ({
-  page,
-  app,
-}) => {
-  await openMeds(page, buildMedication());
-  await openEditForm(app);
-  await app.getByRole('switch', { name: 'Active' }).click();
-  await tapButton(app, 'Save');
-  await expect(getButton(app, 'Use again: Gonal-f')).toBeVisible();
-});
-
-for (const [choice, pastCount] of [
-  ['Stop and keep history', 1],
-  ['Delete', 0],
-]) {
-  test(`"${choice}" in the delete dialog leaves ${pastCount} in the past list`, async ({
-    page,
-    app,
-  }) => {
-    await openMeds(page, buildMedication());
-    await openEditForm(app);
-    await getField(app, 'Dose').fill('75');
-    await tapButton(app, 'Delete medication');
-    await tapButton(app, choice);
-    await expect(getText(app, 'No current medications')).toBeVisible();
-    await expect(getButton(app, 'Use again: Gonal-f')).toHaveCount(pastCount);
-  });
-}
