@@ -10,6 +10,7 @@ import {
 } from '../features/data/actionQueue';
 import {
   createQueryClient,
+  findAffectedQueries,
   refreshQueries,
   type DataSource,
 } from '../features/data/queryCache';
@@ -55,9 +56,15 @@ export const createRuntime = (services: Services): Runtime => {
     onDataChanged: async (sources, action) => {
       // Queries wait for initialization, so refreshing them during it would deadlock.
       if (!isInitialized) return;
+      const { hidden, others } = findAffectedQueries(queryClient, sources);
+      // Queued behind the action, like the re-plan, so that its result does not wait for them.
+      actionQueue.runAction(
+        () => refreshQueries(queryClient, hidden),
+        undefined,
+      );
       if (action !== replanReminders && !isDraftOnlyChange(sources))
         enqueueReplan();
-      await refreshQueries(queryClient, sources);
+      await refreshQueries(queryClient, others);
     },
   });
 

@@ -8,13 +8,18 @@ import { MedsScreen } from '../../screens/meds/MedsScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 import { TabTransition } from './TabTransition';
+import { TabVisibilityProvider } from './TabVisibilityProvider';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export const TabNavigator = (): ReactNode => (
   <Tab.Navigator
     tabBar={props => <TabBar {...props} />}
-    screenLayout={({ children }) => <TabTransition>{children}</TabTransition>}
+    screenLayout={({ children }) => (
+      <TabVisibilityProvider>
+        <TabTransition>{children}</TabTransition>
+      </TabVisibilityProvider>
+    )}
     screenOptions={{ headerShown: false }}
   >
     <Tab.Screen name="Home" getComponent={() => HomeScreen} />

@@ -3,6 +3,12 @@ import type { TableName } from '../../domain/records/tables';
 
 export type DataSource = TableName | 'secureStore';
 
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { sources: readonly DataSource[]; isHidden?: () => boolean };
+  }
+}
+
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
@@ -11,15 +17,31 @@ export const createQueryClient = (): QueryClient =>
     },
   });
 
-/** Refetches mounted queries that read `changedSources`, and evicts the unmounted ones. */
-export const refreshQueries = async (
+const isQueryHidden = ({ observers }: Query): boolean =>
+  observers.length > 0 &&
+  observers.every(({ options }) => options.meta?.isHidden?.());
+
+/** The queries that read `changedSources`. Those in `hidden` are mounted only in unselected tabs. */
+export const findAffectedQueries = (
   queryClient: QueryClient,
   changedSources: ReadonlySet<DataSource>,
+): { hidden: Query[]; others: Query[] } => {
+  const queries = queryClient.getQueryCache().findAll({
+    predicate: ({ meta }) =>
+      meta!.sources.some(source => changedSources.has(source)),
+  });
+  return {
+    hidden: queries.filter(isQueryHidden),
+    others: queries.filter(query => !isQueryHidden(query)),
+  };
+};
+
+/** Refetches the mounted `queries`, and evicts the unmounted ones. */
+export const refreshQueries = async (
+  queryClient: QueryClient,
+  queries: readonly Query[],
 ): Promise<void> => {
-  const predicate = (query: Query): boolean =>
-    (query.meta?.sources as DataSource[]).some(source =>
-      changedSources.has(source),
-    );
+  const predicate = (query: Query): boolean => queries.includes(query);
   // A form takes its initial values from the first data it sees, so stale data must not stay cached.
   queryClient.removeQueries({ predicate, type: 'inactive' });
   // Invalidation alone would reuse a first fetch that started before the commit.

@@ -4,9 +4,11 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useContext } from 'react';
 import type { TableName } from '../../domain/records/tables';
 import type { Tables } from '../../services/storage/repository';
 import { useDataAccess } from './DataContext';
+import { IsHiddenContext } from './IsHiddenContext';
 
 type StoredQueryOptions<Table extends TableName, Data> = {
   /** A unique name followed by every value that `read` depends on. */
@@ -25,10 +27,11 @@ export const useStoredQuery = <Table extends TableName, Data>({
   keepPrevious,
 }: StoredQueryOptions<Table, Data>): UseQueryResult<Data> => {
   const { repository } = useDataAccess();
+  const isHidden = useContext(IsHiddenContext);
   return useQuery({
     queryKey: key,
     queryFn: () => read(repository),
-    meta: { sources: tables },
+    meta: { sources: tables, isHidden },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 };
