@@ -19,7 +19,7 @@ import { decodeRow, getPrimaryKeyColumn } from './rowMapping';
 import type { SqlDriver, SqlStatement } from './sqlDriver';
 import {
   buildAggregateStatement,
-  buildChangeStatement,
+  buildChangeStatements,
   buildListStatement,
 } from './statements';
 
@@ -47,7 +47,7 @@ export const createSqlRepository = (
   const commit: Repository['commit'] = async changes => {
     if (changes.length === 0) return;
     try {
-      await driver.executeBatch(changes.map(buildChangeStatement));
+      await driver.executeBatch(buildChangeStatements(changes));
     } catch (error) {
       throw new SaveError(error);
     }

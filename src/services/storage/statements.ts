@@ -7,7 +7,7 @@ import type {
   RangeCondition,
 } from './repository';
 import { encodeRecord, encodeScalar, getPrimaryKeyColumn } from './rowMapping';
-import type { SqlStatement } from './sqlDriver';
+import type { SqlRow, SqlStatement } from './sqlDriver';
 
 type BoundSql = Required<SqlStatement>;
 
@@ -88,25 +88,52 @@ export const buildAggregateStatement = <Row>(
   };
 };
 
-export const buildChangeStatement = (change: Change): SqlStatement => {
-  const { table } = change;
+const buildUpsertStatement = (
+  table: TableName,
+  rows: SqlRow[],
+): SqlStatement => {
   const keyColumn = getPrimaryKeyColumn(table);
-  if (change.type === 'clear') return { query: `DELETE FROM ${table}` };
-  if (change.type === 'delete')
-    return {
-      query: `DELETE FROM ${table} WHERE ${keyColumn} = ?`,
-      params: [change.key],
-    };
-
-  const row = encodeRecord(table, change.record);
-  const columns = Object.keys(row);
+  const columns = Object.keys(rows[0]!);
+  const tuple = `(${buildPlaceholders(columns)})`;
   const assignments = columns
     .filter(column => column !== keyColumn)
     .map(column => `${column} = excluded.${column}`);
   // INSERT OR REPLACE would delete the row's cascading children.
   return {
-    query: `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${buildPlaceholders(columns)})
+    query: `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${rows.map(() => tuple).join(', ')}
       ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join(', ')}`,
-    params: Object.values(row),
+    params: rows.flatMap(row => Object.values(row)),
   };
+};
+
+const buildDeleteStatement = (
+  change: Exclude<Change, { type: 'save' }>,
+): SqlStatement =>
+  change.type === 'clear'
+    ? { query: `DELETE FROM ${change.table}` }
+    : {
+        query: `DELETE FROM ${change.table} WHERE ${getPrimaryKeyColumn(change.table)} = ?`,
+        params: [change.key],
+      };
+
+/** Keeps the widest table well below SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_UPSERT = 100;
+
+/** Consecutive saves to one table share a statement, because compiling one costs more than running it. */
+export const buildChangeStatements = (
+  changes: readonly Change[],
+): SqlStatement[] => {
+  const pendingRows: SqlRow[] = [];
+  return changes.flatMap((change, index) => {
+    if (change.type !== 'save') return buildDeleteStatement(change);
+    pendingRows.push(encodeRecord(change.table, change.record));
+    const next = changes[index + 1];
+    const canAddNext =
+      next?.type === 'save' &&
+      next.table === change.table &&
+      pendingRows.length < MAX_ROWS_PER_UPSERT;
+    return canAddNext
+      ? []
+      : buildUpsertStatement(change.table, pendingRows.splice(0));
+  });
 };
