@@ -41,10 +41,22 @@ export type LanguageFormatter = DateFormat & {
   ) => string;
 };
 
+type Translate = (key: string, values?: object) => string;
+
+/** Caches texts that have no placeholders, which search and exports look up several times for each record. */
+const createTranslator = (language: Language): TFunction => {
+  const translate = getI18n(language).getFixedT(language) as Translate;
+  const textsByKey: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values
+      ? translate(key, values)
+      : (textsByKey[key] ??= translate(key))) as TFunction;
+};
+
 export const createLanguageFormatter = (
   language: Language,
 ): LanguageFormatter => {
-  const t = getI18n(language).getFixedT(language);
+  const t = createTranslator(language);
 
   const formatUnit: LanguageFormatter['formatUnit'] = (unit, amount = 1) => {
     const standardUnit = STANDARD_UNITS.find(key => key === unit);
