@@ -29,6 +29,16 @@ body {
   overflow: clip;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. The navigators' browser builds use `display: none`,
+ * under which FlashList measures every row as 0 high and so mounts the whole list.
+ */
+#app :is([hidden], [aria-hidden='true'])[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 #phone-panel {
   display: none;
   box-sizing: border-box;

@@ -3,6 +3,7 @@ import { createClearChange } from '../../src/domain/records/changes';
 import { DEFAULT_SECURE_SETTINGS } from '../../src/domain/records/settings';
 import type { Services } from '../../src/services/services';
 import { prepareDatabase } from '../../src/services/storage/prepareDatabase';
+import type { SqlDriver } from '../../src/services/storage/sqlDriver';
 import { createSqlRepository } from '../../src/services/storage/sqlRepository';
 import { createWasmDriver } from '../../test/standIns/sqliteDriver';
 import {
@@ -17,6 +18,22 @@ const SECURE_STORE_KEY = 'koyori.secureStore';
 
 const shouldFailWrite = (): boolean => getPhoneState().failWrites;
 
+/** Uses a message, because browsers delay nested timers and browser tests control the clock. */
+const waitForNextTask = (): Promise<void> =>
+  new Promise(resolve => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+
+/** nitro-sqlite answers in a later task, so the screen can draw between two statements. */
+const deferStatements = (driver: SqlDriver): SqlDriver => ({
+  execute: (query, params) =>
+    waitForNextTask().then(() => driver.execute(query, params)),
+  executeBatch: statements =>
+    waitForNextTask().then(() => driver.executeBatch(statements)),
+});
+
 export const openPreviewStorage = async (
   location: 'localStorage' | 'memory',
 ): Promise<PreviewStorage> => {
@@ -28,7 +45,7 @@ export const openPreviewStorage = async (
   const secureValues: Record<string, string> =
     location === 'memory' ? {} : localStorage;
   return {
-    database: createWasmDriver(database, shouldFailWrite),
+    database: deferStatements(createWasmDriver(database, shouldFailWrite)),
     secureStore: {
       read: async () => secureValues[SECURE_STORE_KEY] ?? null,
       write: async value => {
