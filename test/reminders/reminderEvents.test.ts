@@ -13,8 +13,8 @@ import {
   startProcess,
 } from './support';
 
-const X = buildMedication({ id: 'x', name: 'X', times: ['23:00'] });
-const Y = buildMedication({ id: 'y', name: 'Y', times: ['23:00'] });
+const MEDICATION_X = buildMedication({ id: 'x', name: 'X', times: ['23:00'] });
+const MEDICATION_Y = buildMedication({ id: 'y', name: 'Y', times: ['23:00'] });
 
 const pressLatest = ({ notifications }, actionId) =>
   notifications.pressNotification(
@@ -24,7 +24,10 @@ const pressLatest = ({ notifications }, actionId) =>
 
 describe.each(['ios', 'android'])('on %s', os => {
   test('Taken logs its own dose in a new process, without encrypted storage', async () => {
-    const app = await createReminderApp({ os, medications: [X, Y] });
+    const app = await createReminderApp({
+      os,
+      medications: [MEDICATION_X, MEDICATION_Y],
+    });
     await advanceTo(app, '2027-04-20T23:04');
     const secureStore = { read: jest.fn() };
     await pressLatest(startProcess(app.device, { secureStore }), 'taken');
@@ -44,17 +47,17 @@ describe.each(['ios', 'android'])('on %s', os => {
   test.each([{ dose: 225 }, { times: ['23:30'] }])(
     'yesterday’s undated reminder is cleared by a change to %j',
     async changes => {
-      const app = await createReminderApp({ os, medications: [X] });
+      const app = await createReminderApp({ os, medications: [MEDICATION_X] });
       await advanceTo(app, '2027-04-21T10:00');
       await saveRecords(app, {
-        medications: [reviseRegimens(X, '2027-04-21', changes)],
+        medications: [reviseRegimens(MEDICATION_X, '2027-04-21', changes)],
       });
       expect(app.notifications.listDelivered()).toEqual([]);
     },
   );
 
   test('a tap after midnight highlights the previous day’s dose', async () => {
-    const app = await createReminderApp({ os, medications: [X] });
+    const app = await createReminderApp({ os, medications: [MEDICATION_X] });
     await advanceTo(app, '2027-04-23T00:10');
     await pressLatest(app);
     expect(app.store.getState().reminder).toMatchObject({
@@ -66,7 +69,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   test('a snooze survives a restart', async () => {
     const app = await createReminderApp({
       os,
-      medications: [{ ...X, endDate: '2027-04-20' }],
+      medications: [{ ...MEDICATION_X, endDate: '2027-04-20' }],
     });
     await advanceTo(app, '2027-04-20T23:55');
     await pressLatest(app, 'snooze');
@@ -97,7 +100,10 @@ describe.each(['ios', 'android'])('on %s', os => {
 });
 
 test('a failed Taken stays on display and is reported', async () => {
-  const app = await createReminderApp({ os: 'android', medications: [X] });
+  const app = await createReminderApp({
+    os: 'android',
+    medications: [MEDICATION_X],
+  });
   await advanceTo(app, '2027-04-20T23:04');
   app.device.shouldFailWrite = () => true;
   await pressLatest(app, 'taken');
@@ -106,7 +112,10 @@ test('a failed Taken stays on display and is reported', async () => {
 });
 
 test('the notification that launched the app navigates and logs nothing', async () => {
-  const app = await createReminderApp({ os: 'android', medications: [X] });
+  const app = await createReminderApp({
+    os: 'android',
+    medications: [MEDICATION_X],
+  });
   await advanceTo(app, '2027-04-20T23:04');
   const [{ notification }] =
     await app.notifications.platform.notifee.getDisplayedNotifications();
