@@ -24,10 +24,7 @@ export const DeleteCycleForm = ({
     [],
   );
   const runDeleteCycle = useAction(deleteCycle);
-  const embryoCount = sum(
-    visits.flatMap(visit => visit.embryoEntries),
-    entry => entry.count,
-  );
+  const embryoEntryCount = sum(visits, visit => visit.embryoEntries.length);
   const prescriptionCount = sum(visits, visit => visit.prescriptions.length);
 
   return (
@@ -41,8 +38,8 @@ export const DeleteCycleForm = ({
             formatCycleTitle(cycle),
             joinParts(
               t('cycles.visitCount', { count: visits.length }),
-              embryoCount > 0 &&
-                t('cycles.delete.embryos', { count: embryoCount }),
+              embryoEntryCount > 0 &&
+                t('cycles.delete.embryos', { count: embryoEntryCount }),
               prescriptionCount > 0 &&
                 t('cycles.delete.prescriptions', { count: prescriptionCount }),
             ),
