@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
-import { useCostReport } from '../../features/costs/costReport';
+import { memo, type ReactNode } from 'react';
+import {
+  useCostReport,
+  type CostReport,
+} from '../../features/costs/costReport';
 import { buildTotalsText } from '../../features/costs/costWording';
 import { useCostSelection } from '../../features/costs/useCostSelection';
 import { useFormatter } from '../../features/localisation/useFormatter';
@@ -21,6 +24,21 @@ import { SettlementCard } from '../../widgets/costs/SettlementCard';
 import { TotalsCard } from '../../widgets/costs/TotalsCard';
 import { PaperworkMenu } from '../../widgets/paperwork/PaperworkMenu';
 import { ShareTextButton } from '../../widgets/sharing/ShareTextButton';
+
+type CostReportListProps = { report: CostReport };
+
+/** Memoized, so that the previous report is not rendered again while the next one loads. */
+const CostReportList = memo(({ report }: CostReportListProps): ReactNode => (
+  <ExpenseList
+    expenses={report.expenses}
+    header={
+      <>
+        <TotalsCard report={report} />
+        <SettlementCard report={report} />
+      </>
+    }
+  />
+));
 
 export const CostsScreen = (): ReactNode => {
   const formatter = useFormatter();
@@ -50,15 +68,7 @@ export const CostsScreen = (): ReactNode => {
       <QueryContent query={query}>
         {data =>
           data ? (
-            <ExpenseList
-              expenses={data.expenses}
-              header={
-                <>
-                  <TotalsCard report={data} />
-                  <SettlementCard report={data} />
-                </>
-              }
-            />
+            <CostReportList report={data} />
           ) : (
             <ScrollContent bottomPadding={FLOATING_BUTTON_CLEARANCE}>
               <Card unpadded>

@@ -21,3 +21,6 @@ export const CARD_GAP = 12;
 export const CONTROL_HEIGHT = 48;
 export const MIN_TOUCH_SIZE = 44;
 export const ANIMATION_DURATION_MS = 180;
+
+/** How far beyond the viewport a FlashList mounts rows. Its default differs by platform. */
+export const LIST_DRAW_DISTANCE = 250;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { ConditionForm } from '../../features/condition/conditionForm';
 import { formatMood } from '../../features/condition/formatCondition';
@@ -10,7 +10,7 @@ import { MoodPicker } from './MoodPicker';
 
 type MoodFieldProps = { form: ConditionForm };
 
-export const MoodField = ({ form }: MoodFieldProps): ReactNode => {
+export const MoodField = memo(({ form }: MoodFieldProps): ReactNode => {
   const { t } = useFormatter();
   const { field } = useController({ control: form.control, name: 'mood' });
   const mood = field.value;
@@ -33,4 +33,4 @@ export const MoodField = ({ form }: MoodFieldProps): ReactNode => {
       <MoodPicker value={mood} onChange={field.onChange} />
     </MoodCard>
   );
-};
+});

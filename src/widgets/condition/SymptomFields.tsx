@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { listSymptomOptions } from '../../domain/condition/symptoms';
 import { removeCustomSymptom } from '../../features/condition/conditionActions';
@@ -99,7 +99,7 @@ const CustomSymptomList = (): ReactNode => {
   );
 };
 
-export const SymptomFields = ({ form }: SymptomFieldsProps): ReactNode => {
+export const SymptomFields = memo(({ form }: SymptomFieldsProps): ReactNode => {
   const { t } = useFormatter();
   const { customSymptoms } = useSettings();
   const { field } = useController({ control: form.control, name: 'symptoms' });
@@ -121,4 +121,4 @@ export const SymptomFields = ({ form }: SymptomFieldsProps): ReactNode => {
       <CustomSymptomList />
     </Card>
   );
-};
+});

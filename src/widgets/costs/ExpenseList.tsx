@@ -7,7 +7,7 @@ import type { ListedExpense } from '../../features/costs/costReport';
 import { formatExpenseTitle } from '../../features/costs/costWording';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { CARD_GAP } from '../../shared/theme/metrics';
+import { CARD_GAP, LIST_DRAW_DISTANCE } from '../../shared/theme/metrics';
 import { Card, CardSegment } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../shared/ui/FloatingAddButton';
@@ -65,6 +65,7 @@ export const ExpenseList = ({
     expenses[0]?.date.slice(0, 4) !== expenses.at(-1)?.date.slice(0, 4);
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={expenses}
       keyExtractor={({ id }) => id}
       // Anchoring to a row would scroll the totals out of view when the period changes.

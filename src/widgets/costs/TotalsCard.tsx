@@ -13,27 +13,34 @@ import { HeadlineAmount } from './HeadlineAmount';
 import { MonthlyChart } from './MonthlyChart';
 import { PeriodSelector } from './PeriodSelector';
 
+const YearBasisChips = (): ReactNode => {
+  const { t } = useFormatter();
+  const { selection, updateSelection } = useCostSelection();
+  return (
+    selection.view === 'year' && (
+      <CardSection style={styles.yearBases}>
+        <ChoiceChips
+          label={t('costs.yearBasis.label')}
+          options={YEAR_BASES.map(value => ({
+            value,
+            label: t(`costs.yearBasis.${value}`),
+          }))}
+          value={selection.yearBasis}
+          onChange={yearBasis => updateSelection({ yearBasis })}
+        />
+      </CardSection>
+    )
+  );
+};
+
 type TotalsCardProps = { report: CostReport };
 
 export const TotalsCard = ({ report }: TotalsCardProps): ReactNode => {
   const { t, formatMoney } = useFormatter();
-  const { selection, updateSelection } = useCostSelection();
   const { totals, received } = report;
   return (
     <Card unpadded style={styles.card}>
-      {selection.view === 'year' && (
-        <CardSection style={styles.yearBases}>
-          <ChoiceChips
-            label={t('costs.yearBasis.label')}
-            options={YEAR_BASES.map(value => ({
-              value,
-              label: t(`costs.yearBasis.${value}`),
-            }))}
-            value={selection.yearBasis}
-            onChange={yearBasis => updateSelection({ yearBasis })}
-          />
-        </CardSection>
-      )}
+      <YearBasisChips />
       <PeriodSelector resolved={report} />
       <CardSection style={styles.headline}>
         <HeadlineAmount

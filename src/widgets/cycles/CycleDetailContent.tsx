@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../features/clock/useClock';
 import type { CycleDetail } from '../../features/cycles/cycleDetail';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { CARD_GAP } from '../../shared/theme/metrics';
+import { CARD_GAP, LIST_DRAW_DISTANCE } from '../../shared/theme/metrics';
 import { Card, CardSegment } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import {
@@ -81,6 +81,7 @@ export const CycleDetailContent = memo(
     return (
       <View style={[styles.container, { marginBottom: bottomInset }]}>
         <FlashList
+          drawDistance={LIST_DRAW_DISTANCE}
           data={view === 'timeline' ? timeline : []}
           keyExtractor={entry => entry.key}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../features/clock/useClock';
 import type { CycleListItem } from '../../features/cycles/cycleList';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { CARD_GAP } from '../../shared/theme/metrics';
+import { CARD_GAP, LIST_DRAW_DISTANCE } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -60,6 +60,7 @@ export const CycleList = ({ items }: CycleListProps): ReactNode => {
   const today = useToday();
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={items}
       keyExtractor={({ cycle }) => cycle.id}
       // Anchoring would keep a newly added first card scrolled out of view.

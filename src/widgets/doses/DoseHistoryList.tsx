@@ -7,7 +7,12 @@ import { useToday } from '../../features/clock/useClock';
 import { useDoseHistory } from '../../features/doses/useDoses';
 import { formatRelativeDate } from '../../features/localisation/formatRelativeDate';
 import { useFormatter } from '../../features/localisation/useFormatter';
-import { CARD_GAP, CARD_PADDING, RADII } from '../../shared/theme/metrics';
+import {
+  CARD_GAP,
+  CARD_PADDING,
+  LIST_DRAW_DISTANCE,
+  RADII,
+} from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Card, CardSegment } from '../../shared/ui/Card';
@@ -89,6 +94,7 @@ export const DoseHistoryList = (): ReactNode => {
       <QueryContent query={useDoseHistory(minDoseCount)}>
         {({ doses, hasMore }) => (
           <FlashList
+            drawDistance={LIST_DRAW_DISTANCE}
             data={doses}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (

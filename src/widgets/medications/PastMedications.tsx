@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, memo, useState, type ReactNode } from 'react';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { formatPastCourseDates } from '../../features/medications/courseWording';
 import { usePastMedications } from '../../features/medications/useMedications';
@@ -11,7 +11,7 @@ import { MedicationRow } from './MedicationRow';
 const FIRST_PAGE_SIZE = 4;
 const PAGE_SIZE = 20;
 
-export const PastMedications = (): ReactNode => {
+export const PastMedications = memo((): ReactNode => {
   const formatter = useFormatter();
   const { t } = formatter;
   const navigation = useNavigation();
@@ -51,4 +51,4 @@ export const PastMedications = (): ReactNode => {
       }
     </QueryContent>
   );
-};
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getCourseDates } from '../../domain/medications/course';
 import {
@@ -31,48 +31,51 @@ type ScheduleEditorProps = {
 };
 
 /** Rows for an unpadded card, with inline errors and a summary. */
-export const ScheduleEditor = ({
-  value,
-  onChange,
-  stored = null,
-  isActive = true,
-}: ScheduleEditorProps): ReactNode => {
-  const { t } = useFormatter();
-  const today = useToday();
-  const schedule = scheduleSchema.safeParse(value).data;
-  const revisionError = stored && findRevisionError(stored, value, today);
-  const firstDate = stored && getCourseDates(stored.medication).firstDate;
-  const fieldProps: ScheduleFieldProps = {
-    draft: value,
-    errors: {
-      ...findScheduleErrors(value),
-      ...(revisionError && {
-        startDate: t(`medications.errors.${revisionError}`),
-      }),
-    },
-    startedOn: firstDate !== null && firstDate < today ? firstDate : undefined,
-    onChange: changes => onChange({ ...value, ...changes }),
-  };
-  return (
-    <View>
-      <FrequencyFields {...fieldProps} />
-      <Divider />
-      {value.frequency === 'once' ? (
-        <OneOffFields {...fieldProps} />
-      ) : (
-        <>
-          <TimeFields {...fieldProps} />
-          <Divider />
-          <PeriodFields {...fieldProps} />
-        </>
-      )}
-      {schedule && !revisionError && (
-        <ScheduleSummary
-          schedule={schedule}
-          stored={stored}
-          isActive={isActive}
-        />
-      )}
-    </View>
-  );
-};
+export const ScheduleEditor = memo(
+  ({
+    value,
+    onChange,
+    stored = null,
+    isActive = true,
+  }: ScheduleEditorProps): ReactNode => {
+    const { t } = useFormatter();
+    const today = useToday();
+    const schedule = scheduleSchema.safeParse(value).data;
+    const revisionError = stored && findRevisionError(stored, value, today);
+    const firstDate = stored && getCourseDates(stored.medication).firstDate;
+    const fieldProps: ScheduleFieldProps = {
+      draft: value,
+      errors: {
+        ...findScheduleErrors(value),
+        ...(revisionError && {
+          startDate: t(`medications.errors.${revisionError}`),
+        }),
+      },
+      startedOn:
+        firstDate !== null && firstDate < today ? firstDate : undefined,
+      onChange: changes => onChange({ ...value, ...changes }),
+    };
+    return (
+      <View>
+        <FrequencyFields {...fieldProps} />
+        <Divider />
+        {value.frequency === 'once' ? (
+          <OneOffFields {...fieldProps} />
+        ) : (
+          <>
+            <TimeFields {...fieldProps} />
+            <Divider />
+            <PeriodFields {...fieldProps} />
+          </>
+        )}
+        {schedule && !revisionError && (
+          <ScheduleSummary
+            schedule={schedule}
+            stored={stored}
+            isActive={isActive}
+          />
+        )}
+      </View>
+    );
+  },
+);

@@ -10,7 +10,11 @@ import { useAction } from '../../features/data/useAction';
 import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { setTaxIncluded } from '../../features/paperwork/taxActions';
-import { CARD_GAP, CARD_PADDING } from '../../shared/theme/metrics';
+import {
+  CARD_GAP,
+  CARD_PADDING,
+  LIST_DRAW_DISTANCE,
+} from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card, CardSection, CardSegment } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -72,6 +76,7 @@ export const TaxExpenseList = ({
   const { t } = useFormatter();
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={expenses}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingBottom: useBottomInset() }}

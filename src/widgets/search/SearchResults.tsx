@@ -14,7 +14,11 @@ import { useFormatter } from '../../features/localisation/useFormatter';
 import { useSearchIndex } from '../../features/search/useSearchIndex';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
-import { CARD_GAP, CARD_PADDING } from '../../shared/theme/metrics';
+import {
+  CARD_GAP,
+  CARD_PADDING,
+  LIST_DRAW_DISTANCE,
+} from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -57,6 +61,7 @@ const ResultList = ({ index, searchText }: ResultListProps): ReactNode => {
 
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       ref={listRef}
       data={groups(entries, ({ date }) => date)}
       keyExtractor={([date]) => date}

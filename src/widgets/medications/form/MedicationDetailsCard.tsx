@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { NameSuggestion } from '../../../domain/medications/nameSuggestions';
@@ -52,50 +52,49 @@ const NameHints = ({
   );
 };
 
-export const MedicationDetailsCard = ({
-  form,
-  medicationId,
-}: MedicationDetailsCardProps): ReactNode => {
-  const { t } = useFormatter();
-  return (
-    <Card unpadded>
-      <CardSection style={styles.textFields}>
-        <FormTextField
-          form={form}
-          name="name"
-          label={t('medications.form.name')}
-          autoCorrect={false}
-        />
-        <NameHints form={form} medicationId={medicationId} />
-        <FormTextField
-          form={form}
-          name="dose"
-          label={t('medications.form.dose')}
-          inputMode="decimal"
-        />
-      </CardSection>
-      <Controller
-        control={form.control}
-        name="unit"
-        render={({ field, fieldState }) => (
-          <UnitField
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
+export const MedicationDetailsCard = memo(
+  ({ form, medicationId }: MedicationDetailsCardProps): ReactNode => {
+    const { t } = useFormatter();
+    return (
+      <Card unpadded>
+        <CardSection style={styles.textFields}>
+          <FormTextField
+            form={form}
+            name="name"
+            label={t('medications.form.name')}
+            autoCorrect={false}
           />
-        )}
-      />
-      <Divider />
-      <Controller
-        control={form.control}
-        name="route"
-        render={({ field }) => (
-          <RouteField value={field.value} onChange={field.onChange} />
-        )}
-      />
-    </Card>
-  );
-};
+          <NameHints form={form} medicationId={medicationId} />
+          <FormTextField
+            form={form}
+            name="dose"
+            label={t('medications.form.dose')}
+            inputMode="decimal"
+          />
+        </CardSection>
+        <Controller
+          control={form.control}
+          name="unit"
+          render={({ field, fieldState }) => (
+            <UnitField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Divider />
+        <Controller
+          control={form.control}
+          name="route"
+          render={({ field }) => (
+            <RouteField value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   hints: { gap: 4, paddingBottom: 6 },
