@@ -28,7 +28,8 @@ const findViolations = async page => {
 };
 
 test.use({
-  viewport: { width: 390, height: 844 },
+  // Tall, because axe skips the contrast of text that is scrolled out of view.
+  viewport: { width: 390, height: 3200 },
   contextOptions: { reducedMotion: 'reduce' },
 });
 

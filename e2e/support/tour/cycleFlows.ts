@@ -80,6 +80,12 @@ export const tourStoredVisit = async driver => {
     t('common.removeItem', { item: t('visits.appointment.date') }),
   );
   await inspectDialog('visits.appointment.removeTitle');
+  await tapNamed(
+    t('common.removeItem', {
+      item: t('visits.prescriptions.numbered', { number: 1 }),
+    }),
+  );
+  await inspectDialog('visits.prescriptions.removeTitle');
   await tapControl('visits.delete.button');
   await inspectDialog('visits.delete.title');
   await tapControl('common.save');
