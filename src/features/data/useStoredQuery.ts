@@ -18,6 +18,8 @@ type StoredQueryOptions<Table extends TableName, Data> = {
   read: (tables: Tables<NoInfer<Table>>) => Promise<Data>;
   /** Shows the previous key's data while a new key loads. */
   keepPrevious?: boolean;
+  /** For data that grows with the whole log, which should not outlive its screen. */
+  evictOnUnmount?: boolean;
 };
 
 export const useStoredQuery = <Table extends TableName, Data>({
@@ -25,6 +27,7 @@ export const useStoredQuery = <Table extends TableName, Data>({
   tables,
   read,
   keepPrevious,
+  evictOnUnmount,
 }: StoredQueryOptions<Table, Data>): UseQueryResult<Data> => {
   const { repository } = useDataAccess();
   const isHidden = useContext(IsHiddenContext);
@@ -33,5 +36,6 @@ export const useStoredQuery = <Table extends TableName, Data>({
     queryFn: () => read(repository),
     meta: { sources: tables, isHidden },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    gcTime: evictOnUnmount ? 0 : undefined,
   });
 };

@@ -101,5 +101,6 @@ export const useTreatmentHistory = (): UseQueryResult<TreatmentHistory> => {
     tables: HISTORY_TABLES,
     read: tables => readTreatmentHistory(tables, today),
     keepPrevious: true,
+    evictOnUnmount: true,
   });
 };

@@ -15,6 +15,7 @@ export const useSearchIndex = (): UseQueryResult<SearchIndex> => {
   return useStoredQuery({
     key: ['searchIndex', formatter.language, currency],
     tables: SEARCHED_TABLES,
+    evictOnUnmount: true,
     read: async tables =>
       buildSearchIndex(await readSearchEntries(tables, formatter)),
   });
