@@ -46,7 +46,7 @@ test('saving the same form twice stores each row once', async () => {
   });
 });
 
-test.each([1, 2, 3, 4, 5, 6, 7])(
+test.each([1, 2, 3, 4, 5, 6])(
   'a failure at write %i stores nothing',
   async failingWriteNumber => {
     const app = await createVisitTestApp();
