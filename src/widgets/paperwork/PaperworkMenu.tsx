@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getPeriodRange } from '../../domain/costs/period';
 import { useToday } from '../../features/clock/useClock';
 import type { CostReport } from '../../features/costs/costReport';
@@ -13,6 +13,7 @@ import { joinParts } from '../../features/localisation/formatter';
 import { useFormatter } from '../../features/localisation/useFormatter';
 import { readExpenseFile } from '../../features/paperwork/expenseFile';
 import { useSaveFile } from '../../features/paperwork/useSaveFile';
+import { useColors } from '../../shared/theme/theme';
 import { Button } from '../../shared/ui/Button';
 import { Divider } from '../../shared/ui/Card';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -29,7 +30,8 @@ export const PaperworkMenu = ({
   const { t } = formatter;
   const navigation = useNavigation();
   const today = useToday();
-  const saveFile = useSaveFile();
+  const colors = useColors();
+  const { isSaving, saveFile } = useSaveFile();
   const isTextLarge = useStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const closeAndRun = (command: () => void) => (): void => {
@@ -38,6 +40,12 @@ export const PaperworkMenu = ({
   };
   return (
     <>
+      {isSaving && (
+        <ActivityIndicator
+          aria-label={t('paperwork.file.saveCosts')}
+          color={colors.accent}
+        />
+      )}
       {isTextLarge ? (
         <IconButton
           icon={FileText}

@@ -29,7 +29,7 @@ export const TaxFileControls = ({
   taxYear,
 }: TaxFileControlsProps): ReactNode => {
   const { t } = useFormatter();
-  const saveFile = useSaveFile();
+  const { saveFile } = useSaveFile();
   const [namesSheet, setNamesSheet] = useState({
     isOpen: false,
     savesFile: false,
