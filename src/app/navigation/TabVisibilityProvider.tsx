@@ -4,7 +4,7 @@ import { IsHiddenContext } from '../../features/data/IsHiddenContext';
 
 type TabVisibilityProviderProps = { children: ReactNode };
 
-/** The selected tab counts as visible even under a form, because saving the form uncovers it. */
+/** The selected tab counts as visible under one screen, because saving that form uncovers it. */
 export const TabVisibilityProvider = ({
   children,
 }: TabVisibilityProviderProps): ReactNode => {
@@ -12,7 +12,8 @@ export const TabVisibilityProvider = ({
   const { key } = useRoute();
   const isHidden = useCallback(() => {
     const state = navigation.getState();
-    return state?.routes[state.index]?.key !== key;
+    const coveringScreenCount = navigation.getParent()?.getState().index ?? 0;
+    return state?.routes[state.index]?.key !== key || coveringScreenCount > 1;
   }, [navigation, key]);
   return <IsHiddenContext value={isHidden}>{children}</IsHiddenContext>;
 };

@@ -11,7 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Tables } from '../../services/storage/repository';
 import { toLocalDate, type LocalDate } from '../../shared/dates/localDate';
 import { readCyclesNewestFirst } from '../cycles/readCycles';
-import { useStoredQuery } from '../data/useStoredQuery';
+import { useFormSnapshot } from '../data/useFormSnapshot';
 import type { ExpenseFields } from './expenseActions';
 import {
   createAmountInputSchema,
@@ -111,9 +111,7 @@ export const useExpenseFormData = (
     today: toLocalDate(clock.getNow()),
     cycleId,
   }));
-  return useStoredQuery({
-    key: ['expenseForm', request],
-    tables: ['cycles', 'visits', 'expenses'],
-    read: tables => readExpenseFormData(tables, request),
-  });
+  return useFormSnapshot(['expenseForm', request], tables =>
+    readExpenseFormData(tables, request),
+  );
 };

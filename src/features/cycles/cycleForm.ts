@@ -9,7 +9,7 @@ import {
 import { cycleSchema, type Cycle } from '../../domain/records/cycle';
 import type { Visit } from '../../domain/records/visit';
 import { shiftDate, type LocalDate } from '../../shared/dates/localDate';
-import { useStoredQuery } from '../data/useStoredQuery';
+import { useFormSnapshot } from '../data/useFormSnapshot';
 import type { LanguageFormatter } from '../localisation/formatter';
 import { formatCycleError } from './cycleWording';
 
@@ -19,17 +19,13 @@ export type CycleFormRows = { cycles: Cycle[]; visits: Visit[] };
 export const useCycleFormRows = (
   cycleId: string,
 ): UseQueryResult<CycleFormRows> =>
-  useStoredQuery({
-    key: ['cycleFormRows', cycleId],
-    tables: ['cycles', 'visits'],
-    read: async tables => ({
-      cycles: await tables.cycles.list({ orderBy: ['startDate'] }),
-      visits: await tables.visits.list({
-        where: { cycleId },
-        orderBy: ['date'],
-      }),
+  useFormSnapshot(['cycleFormRows', cycleId], async tables => ({
+    cycles: await tables.cycles.list({ orderBy: ['startDate'] }),
+    visits: await tables.visits.list({
+      where: { cycleId },
+      orderBy: ['date'],
     }),
-  });
+  }));
 
 /** Blank while a cycle is open: a new one is then a past cycle, whose date cannot be guessed. */
 const getDefaultStartDate = (

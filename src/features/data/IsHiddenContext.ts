@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Whether the subtree is in a tab other than the selected one. A function, so that switching tabs renders nothing. */
+/** Whether the subtree is in a tab that will not be on screen after a save. A function, so that switching tabs renders nothing. */
 export const IsHiddenContext = createContext<() => boolean>(() => false);

@@ -21,7 +21,7 @@ const isQueryHidden = ({ observers }: Query): boolean =>
   observers.length > 0 &&
   observers.every(({ options }) => options.meta?.isHidden?.());
 
-/** The queries that read `changedSources`. Those in `hidden` are mounted only in unselected tabs. */
+/** The queries that read `changedSources`. Those in `hidden` are mounted only in hidden tabs. */
 export const findAffectedQueries = (
   queryClient: QueryClient,
   changedSources: ReadonlySet<DataSource>,

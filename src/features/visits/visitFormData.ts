@@ -1,5 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Cycle } from '../../domain/records/cycle';
 import { CLINIC_CATEGORIES } from '../../domain/records/money';
 import type { Visit } from '../../domain/records/visit';
@@ -8,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Services } from '../../services/services';
 import type { Repository } from '../../services/storage/repository';
 import { toLocalDate } from '../../shared/dates/localDate';
-import { useDataAccess } from '../data/DataContext';
+import { useFormSnapshot } from '../data/useFormSnapshot';
 import type { StackRoutes } from '../navigation/routes';
 import { readVisitRecords } from './readVisits';
 import {
@@ -95,16 +94,11 @@ export const readVisitFormData = async (
   };
 };
 
-/** A snapshot for one opening of the form. It has no sources, so that each draft write does not reload it. */
 export const useVisitFormData = (
   params: VisitFormParams,
 ): UseQueryResult<VisitFormData | null> => {
-  const { repository } = useDataAccess();
   const services = useServices();
-  return useQuery({
-    queryKey: ['visitForm', useId(), params],
-    queryFn: () => readVisitFormData(repository, services, params),
-    meta: { sources: [] },
-    gcTime: 0,
-  });
+  return useFormSnapshot(['visitForm', params], repository =>
+    readVisitFormData(repository, services, params),
+  );
 };

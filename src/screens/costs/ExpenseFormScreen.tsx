@@ -18,7 +18,7 @@ export const ExpenseFormScreen = ({
       )}
     >
       <QueryContent query={useExpenseFormData(expenseId, cycleId)}>
-        {data => <ExpenseForm initialData={data} />}
+        {data => <ExpenseForm data={data} />}
       </QueryContent>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import {
   deleteExpense,
@@ -26,13 +26,11 @@ import {
 } from './ExpenseFields';
 import { AmountField } from './formFields';
 
-type ExpenseFormProps = { initialData: ExpenseFormData };
+type ExpenseFormProps = { data: ExpenseFormData };
 
-export const ExpenseForm = ({ initialData }: ExpenseFormProps): ReactNode => {
+export const ExpenseForm = ({ data }: ExpenseFormProps): ReactNode => {
   const { t, formatDate, formatMoney } = useFormatter();
   const { currency } = useSettings();
-  // The query refreshes after a save or delete, while the screen is still closing.
-  const [data] = useState(initialData);
   const form = useForm({
     mode: 'onChange',
     defaultValues: data.values,
