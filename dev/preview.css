@@ -30,10 +30,10 @@ body {
 }
 
 /*
- * On a phone a covered screen keeps its layout. The navigators' browser builds use `display: none`,
+ * On a phone a hidden tab or screen keeps its layout. The navigators' browser builds use `display: none`,
  * under which FlashList measures every row as 0 high and so mounts the whole list.
  */
-#app :is([hidden], [aria-hidden='true'])[style*='display: none'] {
+#app :is([style*='z-index'], [aria-hidden='true'])[style*='display: none'] {
   display: flex !important;
   visibility: hidden;
   content-visibility: hidden;
