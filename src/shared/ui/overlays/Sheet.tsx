@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -130,6 +130,12 @@ const PresentedSheet = ({
   );
 };
 
+/** Ignores new props while closing. A portal update that lands just after the dismissal would present the sheet again. */
+const MemoizedSheet = memo(
+  PresentedSheet,
+  (previous, next) => !previous.isOpen && !next.isOpen,
+);
+
 const StaticBackdrop = ({ style }: BottomSheetBackdropProps): ReactNode => (
   <View style={[style, useStyles().backdrop]} />
 );
@@ -147,7 +153,7 @@ export const Sheet = (props: SheetProps): ReactNode => {
     setIsMounted(false);
   };
   return (
-    isMounted && <PresentedSheet {...props} onDismissed={handleDismissed} />
+    isMounted && <MemoizedSheet {...props} onDismissed={handleDismissed} />
   );
 };
 
