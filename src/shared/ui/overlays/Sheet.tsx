@@ -6,7 +6,14 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -77,13 +84,19 @@ const PresentedSheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [hasAppeared, setHasAppeared] = useState(false);
+  const markAppeared = useCallback(() => setHasAppeared(true), []);
   const requestClose = onCloseRequest ?? onClose;
   useOverlayRegistration(requestClose);
 
   useEffect(() => {
     if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
   }, [isOpen]);
+
+  // The library ignores a dismissal that precedes the sheet's first layout.
+  useEffect(() => {
+    if (!isOpen && hasAppeared) modalRef.current?.dismiss();
+  }, [isOpen, hasAppeared]);
 
   return (
     <BottomSheetModal
@@ -103,6 +116,8 @@ const PresentedSheet = ({
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top + 16}
+      onAnimate={markAppeared}
+      onChange={markAppeared}
       onDismiss={onDismissed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
